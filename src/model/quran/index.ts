@@ -1,0 +1,5 @@
+export {ayahMarker} from './format';
+export * from './keys';
+export * from './structure';
+export * from './text';
+export type * from './types';

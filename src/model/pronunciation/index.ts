@@ -1,0 +1,6 @@
+export {formIndex, type Form} from './form';
+export {PHRASE_NAMES, phraseForms, type PhraseName} from './phrases';
+export {usualReading, type Reading} from './reading';
+export * from './sounds';
+export {spell} from './spell';
+export {formsOf, spokenWordCount} from './words';

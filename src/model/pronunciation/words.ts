@@ -1,0 +1,45 @@
+import {
+  WORD_COUNT,
+  ayahId,
+  ayahOfWord,
+  getAyah,
+  wordText,
+  type WordId,
+} from '../quran';
+import {formsOfText, type Form} from './form';
+import {lettersOf} from './letters';
+import {areOpeningLetters} from './openingLetters';
+import {PHRASE_TEXTS} from './phrases';
+import {VARIANTS} from './variants';
+
+const VARIANT_OF_AYAH = new Map(
+  VARIANTS.map(([surah, ayah, variant]) => [ayahId(surah, ayah), variant]),
+);
+
+function opensSurah(word: WordId): boolean {
+  const ayah = getAyah(ayahOfWord(word));
+  return ayah.number === 1 && ayah.firstWord === word;
+}
+
+/** A surah's last word joins the basmala, as the mushaf marks it. */
+function textAfter(word: WordId): string {
+  const next = word + 1;
+  return next === WORD_COUNT || opensSurah(next)
+    ? PHRASE_TEXTS.basmala
+    : wordText(next);
+}
+
+/**
+ * Every right way to say a word. The first four are the usual ones, placed by
+ * `formIndex`; Hafs's permitted alternatives follow.
+ */
+export function formsOf(word: WordId): readonly Form[] {
+  const variant = VARIANT_OF_AYAH.get(ayahOfWord(word));
+  return formsOfText(wordText(word), textAfter(word), variant);
+}
+
+/** One, but for opening letters, where each letter's name is a word. */
+export function spokenWordCount(word: WordId): number {
+  const letters = lettersOf(wordText(word));
+  return areOpeningLetters(letters) ? letters.length : 1;
+}

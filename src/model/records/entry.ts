@@ -1,0 +1,76 @@
+import {z} from 'zod';
+import {mistakenWords} from '../memorisation/mistakes';
+import type {RecitationSession} from '../memorisation/session';
+import {segmentSchema} from '../prayer/rakah';
+import {WORD_COUNT} from '../quran';
+import {mainPassage} from './passages';
+import {isPassage, type PrayerSession} from './prayerSession';
+
+export interface Sessions {
+  prayer: PrayerSession;
+  recitation: RecitationSession;
+}
+
+export type SessionKind = keyof Sessions;
+export type Session = Sessions[SessionKind];
+
+export function isPrayer(session: Session): session is PrayerSession {
+  return 'rakahs' in session;
+}
+
+export function kindOf(session: Session): SessionKind {
+  return isPrayer(session) ? 'prayer' : 'recitation';
+}
+
+const passageSchema = segmentSchema.refine(isPassage);
+const common = {id: z.string(), startedAt: z.iso.datetime()};
+
+/** What a list needs of a finished session, so that no list opens sessions. */
+export const entrySchema = z.discriminatedUnion('kind', [
+  z.object({
+    ...common,
+    kind: z.literal('prayer'),
+    passage: passageSchema.nullable(),
+    rakahs: z.int(),
+  }),
+  z.object({
+    ...common,
+    kind: z.literal('recitation'),
+    passage: passageSchema,
+    checking: z.boolean(),
+    score: z.number().nullable(),
+    mistakes: z.array(z.int().min(0).lt(WORD_COUNT)),
+  }),
+]);
+
+export type Entry = z.infer<typeof entrySchema>;
+export type PrayerEntry = Extract<Entry, {kind: 'prayer'}>;
+export type RecitationEntry = Extract<Entry, {kind: 'recitation'}>;
+
+export function entryOf(session: Session): Entry {
+  const {id, startedAt} = session;
+  if (isPrayer(session)) {
+    const {rakahs} = session;
+    return {
+      id,
+      startedAt,
+      kind: 'prayer',
+      passage: mainPassage(rakahs),
+      rakahs: rakahs.length,
+    };
+  }
+  const {surah, fromAyah, toAyah, state, score} = session;
+  return {
+    id,
+    startedAt,
+    kind: 'recitation',
+    passage: {surah, fromAyah, toAyah},
+    checking: state === 'checking',
+    score,
+    mistakes: mistakenWords(session),
+  };
+}
+
+export function newestFirst(a: Entry, b: Entry): number {
+  return a.startedAt < b.startedAt ? 1 : a.startedAt > b.startedAt ? -1 : 0;
+}

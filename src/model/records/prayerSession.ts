@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {rakahSchema, type Rakah, type Segment} from '../prayer/rakah';
+import {isAyah} from '../quran';
+import {khatmaUpdateSchema} from './khatma';
+
+export function isPassage({surah, fromAyah, toAyah}: Segment): boolean {
+  return isAyah(surah, fromAyah) && isAyah(surah, toAyah);
+}
+
+function namesRealAyahs({segments, passedOver, slips}: Rakah): boolean {
+  return (
+    [...segments, ...passedOver].every(isPassage) &&
+    slips.every(
+      ({at, wentTo}) =>
+        isAyah(at.surah, at.ayah) && isAyah(wentTo.surah, wentTo.ayah),
+    )
+  );
+}
+
+export const prayerSessionSchema = z.object({
+  id: z.string(),
+  state: z.enum(['live', 'final']),
+  startedAt: z.iso.datetime(),
+  /** While it is live, the time of its last save. */
+  endedAt: z.iso.datetime(),
+  rakahs: z.array(rakahSchema.refine(namesRealAyahs)),
+  khatmaId: z.string().nullable(),
+  khatmaUpdate: khatmaUpdateSchema.nullable(),
+  /** Null unless it was recorded for sharing. */
+  audioPath: z.string().nullable(),
+  uploaded: z.boolean(),
+  /** The app was killed while listening, and this is what had been saved. */
+  recovered: z.boolean(),
+});
+
+export type PrayerSession = z.infer<typeof prayerSessionSchema>;

@@ -1,0 +1,34 @@
+import {z} from 'zod';
+
+/** How one kind of document is stored today. */
+export interface Format<T> {
+  version: number;
+  schema: z.ZodType<T>;
+  /** Turns an earlier version's data into today's, which is then validated. */
+  upgrade?(data: unknown, version: number): unknown;
+}
+
+/** `newer`: a later release wrote it. `failed`: the storage itself gave an error. */
+export type ReadFault = 'damaged' | 'newer' | 'failed';
+
+export type Decoded<T> = {value: T} | {fault: ReadFault};
+
+const envelopeSchema = z.object({version: z.int().min(1), data: z.unknown()});
+
+export function encode<T>({version}: Format<T>, data: T): string {
+  return JSON.stringify({version, data});
+}
+
+export function decode<T>(format: Format<T>, text: string): Decoded<T> {
+  try {
+    const {version, data} = envelopeSchema.parse(JSON.parse(text));
+    if (version > format.version) {
+      return {fault: 'newer'};
+    }
+    const current =
+      version < format.version ? format.upgrade?.(data, version) : data;
+    return {value: format.schema.parse(current)};
+  } catch {
+    return {fault: 'damaged'};
+  }
+}

@@ -1,0 +1,2 @@
+export * from './documents';
+export type {Format, ReadFault} from './format';

@@ -1,0 +1,36 @@
+import {z} from 'zod';
+
+const ayahRef = z.object({surah: z.int(), ayah: z.int()});
+
+export const segmentSchema = z.object({
+  surah: z.int(),
+  fromAyah: z.int(),
+  toAyah: z.int(),
+});
+
+export const slipSchema = z.object({
+  /** The ayah that turned red. */
+  at: ayahRef,
+  wentTo: ayahRef,
+  returned: z.boolean(),
+});
+
+export const rakahSchema = z.object({
+  /** From 1. */
+  index: z.int(),
+  fatihaComplete: z.boolean(),
+  segments: z.array(segmentSchema),
+  offTrackEvents: z.int(),
+  slips: z.array(slipSchema),
+  /** Only its tasmi' was heard. */
+  silent: z.boolean(),
+  /** Listening began after its opening. */
+  joinedLate: z.boolean(),
+  /** Up to three ayahs left out between the previous rak'ah's stop and this one. */
+  passedOver: z.array(segmentSchema),
+});
+
+export type AyahRef = z.infer<typeof ayahRef>;
+export type Segment = z.infer<typeof segmentSchema>;
+export type Slip = z.infer<typeof slipSchema>;
+export type Rakah = z.infer<typeof rakahSchema>;

@@ -1,0 +1,64 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import {AppText} from './AppText';
+import {Button, type ButtonProps} from './Button';
+import {Overlay} from './Overlay';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  /** The button beside Cancel. */
+  action: ButtonProps;
+  cancelLabel?: string;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  title,
+  message,
+  action,
+  cancelLabel,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Overlay visible={visible} label={title} onClose={onClose}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {message ? <AppText ink="soft">{message}</AppText> : null}
+        {children}
+        <View style={styles.buttons}>
+          <Button
+            compact
+            kind="secondary"
+            label={cancelLabel ?? t('cancel')}
+            onPress={onClose}
+            style={styles.button}
+          />
+          <Button compact {...action} style={styles.button} />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.md, padding: spacing.xl},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  button: {flexGrow: 1, flexShrink: 1, minWidth: '40%'},
+});

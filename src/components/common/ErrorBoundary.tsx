@@ -1,0 +1,31 @@
+import {Component, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FailedState} from './States';
+
+function Crashed({onGoOn}: {onGoOn(): void}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <FailedState
+      title={t('crash.title')}
+      message={t('crash.message')}
+      action={{label: t('crash.goOn'), onPress: onGoOn}}
+    />
+  );
+}
+
+/** Going on draws the screens afresh. The services, and so the user's data, live outside it. */
+export class ErrorBoundary extends Component<{children: ReactNode}> {
+  override state = {crashed: false};
+
+  static getDerivedStateFromError(): {crashed: boolean} {
+    return {crashed: true};
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? (
+      <Crashed onGoOn={() => this.setState({crashed: false})} />
+    ) : (
+      this.props.children
+    );
+  }
+}

@@ -1,0 +1,61 @@
+import type {ReactElement, ReactNode} from 'react';
+import {FlatList, KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {NIGHT_SKY, skyAt, spacing, themedStyles, useTheme} from '../../theme';
+import {Column} from './Column';
+import {Hero, type HeroProps} from './Hero';
+import {ScreenStatusBar} from './ScreenStatusBar';
+import {useBottomInset} from './useBottomInset';
+
+interface HeroScreenProps<T> extends HeroProps {
+  /** The moment whose sky is drawn. The present, unless given. */
+  time?: Date | number | string;
+  /** Rows that follow the children and are drawn only as they come into view. */
+  list?: {
+    items: readonly T[];
+    keyOf(item: T): string;
+    render(item: T): ReactNode;
+  };
+  children?: ReactNode;
+}
+
+/** A scrolling screen under the drawn skyline: green by day, navy by night and in the dark theme. */
+export function HeroScreen<T>({
+  time = Date.now(),
+  list,
+  children,
+  ...hero
+}: HeroScreenProps<T>): ReactElement {
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const sky = useTheme().dark ? NIGHT_SKY : skyAt(new Date(time));
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenStatusBar onDark />
+      <View style={{height: top, backgroundColor: sky.top}} />
+      <FlatList
+        data={list?.items}
+        keyExtractor={list?.keyOf}
+        renderItem={({item}) => (
+          <Column style={styles.item}>{list?.render(item)}</Column>
+        )}
+        ListHeaderComponent={
+          <>
+            <Hero {...hero} sky={sky} />
+            <Column style={styles.children}>{children}</Column>
+          </>
+        }
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
+        contentContainerStyle={{paddingBottom: bottom + spacing.lg}}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.ground},
+  children: {paddingBottom: spacing.sm},
+  item: {paddingTop: spacing.sm},
+}));

@@ -1,0 +1,69 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {spacing, useTheme} from '../../theme';
+import {Column} from './Column';
+import {ScreenStatusBar} from './ScreenStatusBar';
+import {TopBar, type TopBarProps} from './TopBar';
+import {useBottomInset} from './useBottomInset';
+
+interface ScreenProps {
+  /** Takes the colour of the mushaf's paper. */
+  page?: boolean;
+  children: ReactNode;
+}
+
+/** A plain ground, clear of the status bar, the notch and the home bar. */
+export function Screen({page, children}: ScreenProps): ReactElement {
+  const theme = useTheme();
+  const {top, left, right} = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const ground = {
+    backgroundColor: page ? theme.page.paper : theme.colors.ground,
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingHorizontal: Math.max(left, right),
+  };
+  return (
+    <View style={[styles.screen, ground]}>
+      <ScreenStatusBar onDark={theme.dark} />
+      {children}
+    </View>
+  );
+}
+
+interface ScrollScreenProps extends TopBarProps {
+  /** Stays at the foot while the rest scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A top bar with a Back button, over a scrolling column. */
+export function ScrollScreen({
+  footer,
+  children,
+  ...bar
+}: ScrollScreenProps): ReactElement {
+  return (
+    <Screen>
+      <Column style={styles.bar}>
+        <TopBar back {...bar} />
+      </Column>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrolled}>
+        <Column style={styles.content}>{children}</Column>
+      </ScrollView>
+      {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  bar: {paddingHorizontal: 0},
+  scrolled: {flexGrow: 1},
+  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.xl},
+  footer: {gap: spacing.sm, paddingVertical: spacing.md},
+});

@@ -1,0 +1,109 @@
+import type {TFunction} from 'i18next';
+import {getAyah, getSurah, type AyahId} from '../model/quran';
+import {inDigitsOf, type Language} from './languages';
+
+type Time = Date | number | string;
+
+/** How the app names things, in one language. The examples are the English ones. */
+export interface Formats {
+  number(value: number): string;
+  /** 93 → "93%" */
+  percent(value: number): string;
+  /** "160 MB" */
+  megabytes(bytes: number): string;
+  /** "Al-Mulk" */
+  surah(number: number): string;
+  /** "Al-Mulk 3" */
+  ayah(id: AyahId): string;
+  /** "Al-Mulk 1–30" */
+  passage(passage: {surah: number; fromAyah: number; toAyah: number}): string;
+  /** "Juz 29 · page 562" */
+  place(id: AyahId): string;
+  /** "Today", "Yesterday", "Tuesday", "March 3", "March 3, 2025" */
+  day(time: Time, now?: Time): string;
+  /** "8:15 PM" */
+  time(time: Time): string;
+  /** "40 seconds", "26 minutes", "1 hour 5 minutes" */
+  duration(seconds: number): string;
+  /** "8 rak'ahs · An-Nisa 1–23". Empty parts are left out. */
+  facts(...parts: (string | false | null | undefined)[]): string;
+}
+
+const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
+
+/** Counts by the calendar, so that a change of the clocks doesn't shorten a day. */
+function dayNumber(date: Date): number {
+  return (
+    Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) /
+    DAY_MILLISECONDS
+  );
+}
+
+export function createFormats(t: TFunction, language: Language): Formats {
+  function dateFormat(options: Intl.DateTimeFormatOptions) {
+    let format: Intl.DateTimeFormat | undefined;
+    return (time: Time) => {
+      format ??= new Intl.DateTimeFormat(language, options);
+      return inDigitsOf(language, format.format(new Date(time)));
+    };
+  }
+  const weekday = dateFormat({weekday: 'long'});
+  const dayOfYear = dateFormat({day: 'numeric', month: 'long'});
+  const fullDate = dateFormat({day: 'numeric', month: 'long', year: 'numeric'});
+
+  function surah(number: number): string {
+    return getSurah(number)[language === 'ar' ? 'nameAr' : 'nameEn'];
+  }
+
+  function day(time: Time, now: Time = Date.now()): string {
+    const [then, today] = [new Date(time), new Date(now)];
+    const daysAgo = dayNumber(today) - dayNumber(then);
+    if (daysAgo === 0 || daysAgo === 1) {
+      return t(daysAgo === 0 ? 'today' : 'yesterday');
+    }
+    if (daysAgo > 1 && daysAgo < 7) {
+      return weekday(then);
+    }
+    return then.getFullYear() === today.getFullYear()
+      ? dayOfYear(then)
+      : fullDate(then);
+  }
+
+  function duration(seconds: number): string {
+    if (Math.round(seconds) < 60) {
+      return t('seconds', {count: Math.round(seconds)});
+    }
+    const allMinutes = Math.round(seconds / 60);
+    const hours = t('hours', {count: Math.floor(allMinutes / 60)});
+    const minutes = t('minutes', {count: allMinutes % 60});
+    if (allMinutes < 60) {
+      return minutes;
+    }
+    return allMinutes % 60 === 0
+      ? hours
+      : t('format.hoursAndMinutes', {hours, minutes});
+  }
+
+  return {
+    surah,
+    day,
+    duration,
+    time: dateFormat({hour: 'numeric', minute: '2-digit'}),
+    number: value => inDigitsOf(language, value),
+    percent: value => t('format.percent', {value}),
+    megabytes: bytes => t('format.megabytes', {value: Math.round(bytes / 1e6)}),
+    ayah(id) {
+      const ayah = getAyah(id);
+      return t('format.ayah', {surah: surah(ayah.surah), ayah: ayah.number});
+    },
+    passage: ({surah: number, fromAyah, toAyah}) =>
+      fromAyah === toAyah
+        ? t('format.ayah', {surah: surah(number), ayah: fromAyah})
+        : t('format.passage', {surah: surah(number), fromAyah, toAyah}),
+    place(id) {
+      const {juz, page} = getAyah(id);
+      return t('format.place', {juz, page});
+    },
+    facts: (...parts) => parts.filter(Boolean).join(t('format.separator')),
+  };
+}

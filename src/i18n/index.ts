@@ -1,0 +1,3 @@
+export type {Formats} from './formats';
+export * from './hooks';
+export * from './languages';

@@ -1,0 +1,100 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo, type ReactElement} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+import {useServices} from '../contexts';
+import {useDirection} from '../i18n';
+import {AboutScreen} from '../screens/AboutScreen';
+import {CertificateScreen} from '../screens/CertificateScreen';
+import {ConsentScreen} from '../screens/ConsentScreen';
+import {IndexScreen} from '../screens/IndexScreen';
+import {ListeningScreen} from '../screens/ListeningScreen';
+import {MistakeReviewScreen} from '../screens/MistakeReviewScreen';
+import {MushafScreen} from '../screens/MushafScreen';
+import {PrayerScreen} from '../screens/PrayerScreen';
+import {PrayerSummaryScreen} from '../screens/PrayerSummaryScreen';
+import {PrivacyScreen} from '../screens/PrivacyScreen';
+import {RecitationScreen} from '../screens/RecitationScreen';
+import {ReciteScreen} from '../screens/ReciteScreen';
+import {RecordScreen} from '../screens/RecordScreen';
+import {SettingsScreen} from '../screens/SettingsScreen';
+import {useTheme} from '../theme';
+import type {StackRoutes, TabRoutes} from './routes';
+import {TabBar} from './TabBar';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+/** A brush of the sleeve must not swipe a session away. */
+const HANDS_OFF = {gestureEnabled: false};
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Mushaf" component={MushafScreen} />
+      <Tab.Screen name="Prayer" component={PrayerScreen} />
+      <Tab.Screen name="Recite" component={ReciteScreen} />
+      <Tab.Screen name="Record" component={RecordScreen} />
+    </Tab.Navigator>
+  );
+}
+
+function Screens(): ReactElement {
+  const asked = useStore(useServices().consent.store, consent => consent.asked);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false, animation}}>
+      {asked ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Index" component={IndexScreen} />
+          <Stack.Screen
+            name="Listening"
+            component={ListeningScreen}
+            options={HANDS_OFF}
+          />
+          <Stack.Screen name="PrayerSummary" component={PrayerSummaryScreen} />
+          <Stack.Screen
+            name="Recitation"
+            component={RecitationScreen}
+            options={HANDS_OFF}
+          />
+          <Stack.Screen name="Certificate" component={CertificateScreen} />
+          <Stack.Screen name="MistakeReview" component={MistakeReviewScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Consent" component={ConsentScreen} />
+      )}
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function Navigation(): ReactElement {
+  const {dark, colors} = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {...DefaultTheme.colors, background: colors.ground},
+    }),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer
+      theme={theme}
+      direction={useDirection()}
+      documentTitle={{enabled: false}}>
+      <Screens />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './metrics';
+export * from './skies';
+export * from './themes';
+export * from './typography';
+export * from './useTheme';

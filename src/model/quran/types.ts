@@ -59,9 +59,9 @@ export interface Token {
   word: WordId;
 }
 
-export type Line =
+export type Line<T extends Token = Token> =
   | {lineNo: number; type: 'surah_header' | 'basmala'; surah: number}
-  | {lineNo: number; type: 'text'; tokens: Token[]};
+  | {lineNo: number; type: 'text'; tokens: T[]};
 
 export interface Page {
   number: number;

@@ -96,3 +96,8 @@ export function ayahWords(id: AyahId): string[] {
 export function ayahText(id: AyahId): string {
   return ayahWords(id).join(' ');
 }
+
+/** The basmala that opens a surah, which is al-Fatihah's first ayah. */
+export function basmalaText(): string {
+  return ayahText(0);
+}

@@ -2,6 +2,7 @@
 import {
   ayahId,
   getJuz,
+  getPageOutline,
   getSurah,
   isAyah,
   JUZ_COUNT,
@@ -19,9 +20,14 @@ export {MAX_QUERY_LENGTH, type Unit} from './query';
 export {parseDigits} from './spelling';
 
 /** Somewhere that the mushaf can open. */
-export type Place =
-  | {kind: Unit; number: number; page: number}
-  | {kind: 'ayah'; ayah: AyahId; page: number};
+export interface Place {
+  kind: Unit | 'ayah';
+  /** The page's, juz's or surah's number, or the ayah's in its surah. */
+  number: number;
+  /** The ayah that it begins with, and that ayah's page. */
+  ayah: AyahId;
+  page: number;
+}
 
 const COUNTS: Record<Unit, number> = {
   page: PAGE_COUNT,
@@ -33,15 +39,11 @@ const UNITS: Unit[] = ['page', 'juz', 'surah'];
 const numbersOf = (unit: Unit): number[] =>
   Array.from({length: COUNTS[unit]}, (_, index) => index + 1);
 
+const LOOK_UPS = {page: getPageOutline, juz: getJuz, surah: getSurah};
+
 function placeOf(kind: Unit, number: number): Place {
-  return {
-    kind,
-    number,
-    page:
-      kind === 'page'
-        ? number
-        : (kind === 'juz' ? getJuz : getSurah)(number).page,
-  };
+  const ayah = LOOK_UPS[kind](number).firstAyah;
+  return {kind, number, ayah, page: pageOfAyah(ayah)};
 }
 
 export function listPlaces(unit: Unit): Place[] {
@@ -70,7 +72,7 @@ function ayahIn(surahs: number[], number: number): Place[] {
   return surahs
     .filter(surah => isAyah(surah, number))
     .map(surah => ayahId(surah, number))
-    .map(ayah => ({kind: 'ayah', ayah, page: pageOfAyah(ayah)}));
+    .map(ayah => ({kind: 'ayah', number, ayah, page: pageOfAyah(ayah)}));
 }
 
 function byNumbers({unit, numbers}: Query): Place[] {

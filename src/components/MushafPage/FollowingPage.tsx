@@ -1,0 +1,92 @@
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {isPage, type WordId} from '../../model/quran';
+import {MushafPage} from './MushafPage';
+import type {PageMarkings} from './PageDrawing';
+import {useSize} from './useSize';
+
+interface FollowingPageProps extends PageMarkings {
+  page: number;
+  /** The word whose line stays in view in landscape. */
+  focus?: WordId | null;
+  /** Pages to draw ahead, besides the next. */
+  upcoming?: readonly number[];
+}
+
+const TURN = {duration: 380, easing: Easing.inOut(Easing.cubic)};
+
+/** A page that wasn't foreseen is whole in five frames, before its turn has shown more than its margin. */
+const LINES_PER_FRAME = {inView: 3, ahead: 1};
+
+/** The page that a reciter is on. It turns by itself, to a page that was drawn before it was needed. */
+export function FollowingPage({
+  page,
+  upcoming = [],
+  marks,
+  ...onPage
+}: FollowingPageProps): ReactElement {
+  const [size, onLayout] = useSize();
+  const [turn, setTurn] = useState({from: page, to: page});
+  if (turn.to !== page) {
+    setTurn({from: turn.to, to: page});
+  }
+  const drawn = [...new Set([turn.from, page, page + 1, ...upcoming])]
+    .filter(isPage)
+    .sort((a, b) => a - b);
+
+  return (
+    <View onLayout={onLayout} style={styles.window}>
+      {size &&
+        drawn.map(number => (
+          <Leaf
+            key={number}
+            width={size.width}
+            from={Math.sign(turn.from - number)}
+            to={Math.sign(page - number)}>
+            <MushafPage
+              {...size}
+              {...(number === page && onPage)}
+              page={number}
+              marks={marks}
+              inView={number === page}
+              linesPerFrame={
+                LINES_PER_FRAME[number === page ? 'inView' : 'ahead']
+              }
+            />
+          </Leaf>
+        ))}
+    </View>
+  );
+}
+
+interface LeafProps {
+  width: number;
+  /** Where it lay before the turn and where it lies after: 1 on the right, among the pages read, 0 in view, −1 on the left. */
+  from: number;
+  to: number;
+  children: ReactNode;
+}
+
+function Leaf({width, from, to, children}: LeafProps): ReactElement {
+  const side = useSharedValue(to === 0 ? from : to);
+  useEffect(() => {
+    // One that only changes sides mustn't cross the screen to do so.
+    side.set(from === 0 || to === 0 ? withTiming(to, TURN) : to);
+  }, [side, from, to]);
+  const place = useAnimatedStyle(() => ({
+    transform: [{translateX: side.get() * width}],
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, place]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({window: {flex: 1, overflow: 'hidden'}});

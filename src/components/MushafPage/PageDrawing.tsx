@@ -1,0 +1,118 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
+import type {AyahId, WordId} from '../../model/quran';
+import {createMarks, type Marks} from '../../stores/marks';
+import {Direction} from '../common/Direction';
+import {wordAt, type PageGeometry} from './geometry';
+import {PageBorder} from './Ornament';
+import {PageLine} from './PageLine';
+import {SpokenPage} from './SpokenPage';
+import {Washes} from './Washes';
+
+/** What every view of the page can show on it. */
+export interface PageMarkings {
+  marks?: Marks;
+  /** The word with a wash behind it. */
+  current?: WordId | null;
+  markedAyah?: AyahId | null;
+  onPressWord?: (word: WordId) => void;
+}
+
+interface PageDrawingProps extends PageMarkings {
+  geometry: PageGeometry;
+  /** Spreads the drawing over frames, so that none of them is dropped. */
+  linesPerFrame?: number;
+  /** Whether a screen reader and the keyboard stop at its ayahs. */
+  spoken?: boolean;
+}
+
+const NO_MARKS = createMarks();
+const TAP_SLOP = 10;
+
+/** Counts up to `total`, by `perFrame` on each frame. */
+function useSteps(total: number, perFrame: number): number {
+  const [done, setDone] = useState(0);
+  useEffect(() => {
+    if (done < total) {
+      const frame = requestAnimationFrame(() => setDone(done + perFrame));
+      return () => cancelAnimationFrame(frame);
+    }
+  }, [done, total, perFrame]);
+  return perFrame >= total ? total : done;
+}
+
+function TapTarget({
+  geometry,
+  onPressWord,
+}: {
+  geometry: PageGeometry;
+  onPressWord(word: WordId): void;
+}): ReactElement {
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDistance: TAP_SLOP,
+    onActivate: ({x, y}) => {
+      const word = wordAt(geometry, x, y);
+      if (word !== null) {
+        onPressWord(word);
+      }
+    },
+  });
+  return (
+    <GestureDetector gesture={tap} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={{width: geometry.width, height: geometry.height}}
+      />
+    </GestureDetector>
+  );
+}
+
+export function PageDrawing({
+  geometry,
+  marks = NO_MARKS,
+  current = null,
+  markedAyah = null,
+  onPressWord,
+  linesPerFrame = Infinity,
+  spoken = true,
+}: PageDrawingProps): ReactElement {
+  const {rows, width, height} = geometry;
+  const steps = useSteps(rows.length, linesPerFrame);
+  return (
+    <Direction direction="ltr" style={{width, height}}>
+      <View aria-hidden style={styles.drawing}>
+        {steps > 0 && <PageBorder geometry={geometry} />}
+        <Washes geometry={geometry} current={current} markedAyah={markedAyah} />
+        {rows.slice(0, steps).map(row => (
+          <PageLine
+            key={row.line.lineNo}
+            row={row}
+            geometry={geometry}
+            marks={marks}
+          />
+        ))}
+      </View>
+      {onPressWord && (
+        <TapTarget geometry={geometry} onPressWord={onPressWord} />
+      )}
+      {spoken && steps >= rows.length && (
+        <SpokenPage
+          geometry={geometry}
+          marks={marks}
+          onPressWord={onPressWord}
+        />
+      )}
+    </Direction>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,118 @@
+import {useCallback, useSyncExternalStore, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Line} from 'react-native-svg';
+import type {PlacedToken} from '../../model/quran/layout';
+import type {Marks, WordMark} from '../../stores/marks';
+import {useTheme, type Theme} from '../../theme';
+import type {PageGeometry} from './geometry';
+import {Ink} from './Ink';
+
+interface PageTokenProps {
+  token: PlacedToken;
+  y: number;
+  geometry: PageGeometry;
+  marks: Marks;
+}
+
+const INKS: Record<WordMark, keyof Theme['page']> = {
+  plain: 'ink',
+  green: 'green',
+  red: 'red',
+  amber: 'amber',
+  grey: 'grey',
+  faint: 'faded',
+  hidden: 'ornament',
+};
+
+/** Colour never speaks alone. Each is a dash and a gap, in thicknesses of the line. */
+const UNDERLINES: Partial<Record<WordMark, number[]>> = {
+  red: [],
+  amber: [2.5, 2.5],
+  grey: [0.01, 2],
+};
+
+// In ems.
+const UNDERLINE_DROP = 0.86;
+const UNDERLINE_THICKNESS = 0.09;
+const BLANK_DROP = 0.5;
+const BLANK_THICKNESS = 0.07;
+
+/** A word, marker or sign. It follows its own mark, so a change redraws nothing else. */
+export function PageToken({
+  token,
+  y,
+  geometry: {em, margin},
+  marks,
+}: PageTokenProps): ReactElement {
+  const {kind, word, stretch} = token;
+  const {page} = useTheme();
+  const mark = useSyncExternalStore(
+    useCallback(listener => marks.subscribe(word, listener), [marks, word]),
+    () =>
+      kind === 'word' || marks.get(word) === 'faint'
+        ? marks.get(word)
+        : 'plain',
+  );
+  const color =
+    kind !== 'word' && mark === 'plain' ? page.ornament : page[INKS[mark]];
+  const left = margin + token.left * em;
+  const width = token.width * em;
+  const testID = `${kind}:${word}:${mark}`;
+
+  if (mark === 'hidden') {
+    const blank = {
+      left,
+      width,
+      top: y + BLANK_DROP * em,
+      height: BLANK_THICKNESS * em,
+      backgroundColor: color,
+    };
+    return <View testID={testID} style={[styles.blank, blank]} />;
+  }
+
+  const dashes = UNDERLINES[mark];
+  const thickness = UNDERLINE_THICKNESS * em;
+  return (
+    <>
+      <Ink
+        text={token.text}
+        x={left + width / 2}
+        y={y}
+        em={em}
+        advance={token.width / stretch}
+        stretch={stretch}
+        color={color}
+        testID={testID}
+      />
+      {dashes && (
+        <Svg
+          width={width}
+          height={2 * thickness}
+          style={[
+            styles.underline,
+            {left, top: y + UNDERLINE_DROP * em - thickness},
+          ]}>
+          <Line
+            x1={width - thickness}
+            x2={thickness}
+            y1={thickness}
+            y2={thickness}
+            stroke={color}
+            strokeWidth={thickness}
+            strokeLinecap="round"
+            strokeDasharray={
+              dashes.length > 0
+                ? dashes.map(length => length * thickness)
+                : undefined
+            }
+          />
+        </Svg>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  blank: {position: 'absolute', borderRadius: 2, opacity: 0.4},
+  underline: {position: 'absolute'},
+});

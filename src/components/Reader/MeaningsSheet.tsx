@@ -1,0 +1,169 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormat} from '../../i18n';
+import {getPageOutline, type AyahId} from '../../model/quran';
+import {ayahMeaning} from '../../model/quran/meanings';
+import {
+  COLUMN_WIDTH,
+  radii,
+  spacing,
+  themedStyles,
+  typography,
+} from '../../theme';
+import {AppText} from '../common/AppText';
+import {Direction} from '../common/Direction';
+import {IconButton} from '../common/IconButton';
+import {Tappable} from '../common/Tappable';
+import {useIsShort} from '../common/useIsShort';
+
+interface MeaningsSheetProps {
+  pages: number[];
+  markedAyah: AyahId | null;
+  onPressAyah(ayah: AyahId): void;
+  onClose(): void;
+}
+
+const HEIGHTS = ['42%', '100%'];
+const SHORT_HEIGHTS = ['64%', '100%'];
+
+function ayahsOf(page: number): AyahId[] {
+  const {firstAyah, ayahCount} = getPageOutline(page);
+  return Array.from({length: ayahCount}, (_, index) => firstAyah + index);
+}
+
+/** The English meanings of the ayahs in view. The page above it can still be tapped and turned. */
+export function MeaningsSheet({
+  onClose,
+  ...list
+}: MeaningsSheetProps): ReactElement {
+  const styles = useStyles();
+  const [risen, setRisen] = useState(false);
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      snapPoints={useIsShort() ? SHORT_HEIGHTS : HEIGHTS}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      // The list scrolls at either height, and the handle moves the sheet.
+      enableContentPanningGesture={false}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      onChange={() => setRisen(true)}
+      onClose={onClose}
+      style={styles.sheet}>
+      <Meanings key={list.pages[0]} {...list} risen={risen} />
+    </BottomSheet>
+  );
+}
+
+function Handle(): ReactElement {
+  const {t} = useTranslation(['mushaf', 'common']);
+  const styles = useStyles();
+  const sheet = useBottomSheet();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+      <View style={[styles.column, styles.heading]}>
+        <AppText role="heading" variant="strong">
+          {t('meanings.title')}
+        </AppText>
+        <AppText variant="caption" ink="muted" style={styles.credit}>
+          {t('meanings.credit')}
+        </AppText>
+        <IconButton
+          icon="close"
+          label={t('common:close')}
+          onPress={() => sheet.close()}
+        />
+      </View>
+    </View>
+  );
+}
+
+function Meanings({
+  pages,
+  markedAyah,
+  onPressAyah,
+  risen,
+}: Omit<MeaningsSheetProps, 'onClose'> & {risen: boolean}): ReactElement {
+  const format = useFormat();
+  const styles = useStyles();
+  const list = useRef<BottomSheetScrollViewMethods>(null);
+  const [tops, setTops] = useState<Record<AyahId, number | undefined>>({});
+  const markedTop = markedAyah === null ? undefined : tops[markedAyah];
+
+  useEffect(() => {
+    if (markedTop !== undefined) {
+      list.current?.scrollTo({y: markedTop - spacing.sm, animated: false});
+    }
+  }, [markedTop, risen]);
+
+  return (
+    <BottomSheetScrollView ref={list}>
+      <View style={[styles.column, styles.list]}>
+        {pages.flatMap(ayahsOf).map(ayah => (
+          <Tappable
+            key={ayah}
+            onPress={() => onPressAyah(ayah)}
+            onLayout={({nativeEvent: {layout}}) =>
+              setTops(known => ({...known, [ayah]: layout.y}))
+            }
+            style={[styles.ayah, ayah === markedAyah && styles.marked]}>
+            <AppText variant="label" ink="good">
+              {format.ayah(ayah)}
+            </AppText>
+            <Direction direction="ltr">
+              <AppText
+                language="en"
+                accessibilityLanguage="en"
+                style={styles.meaning}>
+                {ayahMeaning(ayah)}
+              </AppText>
+            </Direction>
+          </Tappable>
+        ))}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+const useStyles = themedStyles(({colors, shadows, washes}) => ({
+  sheet: {
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.line}, ${shadows.raised}`,
+  },
+  handle: {borderBottomWidth: 1, borderColor: colors.line},
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: -spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  column: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.sm + spacing.md,
+    paddingEnd: spacing.xs,
+  },
+  credit: {flex: 1},
+  list: {padding: spacing.sm},
+  ayah: {gap: spacing.xs, padding: spacing.md, borderRadius: radii.row},
+  marked: {backgroundColor: washes.neutral},
+  // Sora lacks the ḥ, ṣ and ʿ of the translation's names. Readex Pro has them.
+  meaning: {fontFamily: typography.ar.body.fontFamily},
+}));

@@ -1,0 +1,82 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat, useLanguage} from '../../i18n';
+import {ayahWords, getPageOutline, getSurah} from '../../model/quran';
+import type {Place} from '../../model/search';
+import {AppText} from '../common/AppText';
+import {Row, type RowProps} from '../common/Row';
+import {QuranText} from '../MushafPage';
+
+interface PlaceRowProps extends Place {
+  onOpen(place: Place): void;
+}
+
+export const PlaceRow = memo(function RowOfPlace({
+  onOpen,
+  ...place
+}: PlaceRowProps): ReactElement {
+  const {t} = useTranslation(['mushaf', 'common']);
+  const format = useFormat();
+  const inArabic = useLanguage() === 'ar';
+  const {kind, number, ayah, page} = place;
+  const onPage = t('index.shortPage', {page});
+
+  function describe(): RowProps {
+    switch (kind) {
+      case 'surah': {
+        const {nameAr, meaningEn, meccan, ayahCount} = getSurah(number);
+        return {
+          badge: format.number(number),
+          title: format.surah(number),
+          detail: format.facts(
+            inArabic ? t(meccan ? 'index.meccan' : 'index.medinan') : meaningEn,
+            t('common:ayahs', {count: ayahCount}),
+          ),
+          trailing: (
+            <View style={styles.end}>
+              {!inArabic && (
+                <AppText language="ar" ink="deep">
+                  {nameAr}
+                </AppText>
+              )}
+              <AppText variant={inArabic ? 'small' : 'caption'} ink="muted">
+                {onPage}
+              </AppText>
+            </View>
+          ),
+        };
+      }
+      case 'juz':
+        return {
+          badge: format.number(number),
+          title: t('common:juz', {juz: number}),
+          detail: format.facts(format.ayah(ayah), onPage),
+          trailing: (
+            <QuranText aria-hidden size={19}>
+              {ayahWords(ayah).slice(0, 2).join(' ')}
+            </QuranText>
+          ),
+        };
+      case 'page':
+        return {
+          icon: 'book-open-page-variant-outline',
+          title: t('common:page', {page}),
+          detail: format.facts(
+            format.ayah(ayah),
+            t('common:juz', {juz: getPageOutline(page).juz}),
+          ),
+        };
+      case 'ayah':
+        return {
+          icon: 'bookmark-outline',
+          title: format.ayah(ayah),
+          detail: format.place(ayah),
+        };
+    }
+  }
+
+  return <Row {...describe()} onPress={() => onOpen(place)} />;
+});
+
+const styles = StyleSheet.create({end: {alignItems: 'flex-end'}});

@@ -1,0 +1,27 @@
+export default {
+  surah: 'سورة {{name}}',
+  ayah: 'الآية {{number}}',
+  hiddenWords_zero: 'لا كلمات مخفية',
+  hiddenWords_one: 'كلمة مخفية',
+  hiddenWords_two: 'كلمتان مخفيتان',
+  hiddenWords_few: '{{count}} كلمات مخفية',
+  hiddenWords_many: '{{count}} كلمة مخفية',
+  hiddenWords_other: '{{count}} كلمة مخفية',
+  marks: {red: 'خطأ', amber: 'بعد تلميح', grey: 'غير واضحة'},
+  nextPage: 'الصفحة التالية',
+  previousPage: 'الصفحة السابقة',
+  meanings: {title: 'ترجمة المعاني', credit: 'صحيح إنترناشونال'},
+  index: {
+    title: 'الفهرس',
+    open: 'افتح الفهرس',
+    search: 'سورة أو صفحة أو جزء',
+    list: 'القائمة',
+    surahs: 'السور',
+    juzs: 'الأجزاء',
+    shortPage: 'ص {{page}}',
+    meccan: 'مكية',
+    medinan: 'مدنية',
+    noMatchHelp:
+      'جرّب اسم سورة، أو صفحة من ١ إلى ٦٠٤، أو جزءًا من ١ إلى ٣٠، أو آية مثل «البقرة ٢٥٥».',
+  },
+};

@@ -1,0 +1,92 @@
+import {createHash} from 'node:crypto';
+import {createReadStream, createWriteStream} from 'node:fs';
+import {appendFile, mkdir, readdir, stat, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {SAMPLE_RATE} from '../src/model/audio/frame';
+import {BYTES_PER_SAMPLE} from '../src/model/audio/pcm';
+import {runCommand} from './command';
+import {openDatabase} from './database/database';
+import {readSettings} from './settings';
+import {AudioFolder} from './uploads/AudioFolder';
+import type {UploadFields} from './uploads/form';
+import {wavHeader} from './wav';
+
+type Row = UploadFields & {file: string; bytes: number};
+
+async function readRows(databaseUrl: string): Promise<Row[]> {
+  const pool = await openDatabase(databaseUrl);
+  const {rows} = await pool
+    .query<Row>(
+      `SELECT remote_key AS "remoteKey", install_id AS "installId", passages, file, bytes::int,
+         recognised_text AS "recognisedText", phone_model AS "phoneModel"
+       FROM uploads ORDER BY install_id, remote_key`,
+    )
+    .finally(() => pool.end());
+  return rows;
+}
+
+/** Writes the recording, and gives its line of the manifest. */
+async function exportRecording(
+  row: Row,
+  source: string,
+  target: string,
+): Promise<object> {
+  // Training needs to tell voices apart, but must not hold the key to deleting them.
+  const voice = createHash('sha256')
+    .update(`voice ${row.installId}`)
+    .digest('hex')
+    .slice(0, 16);
+  const audio = `${voice}/${row.remoteKey}.wav`;
+  const samples = Math.floor(row.bytes / BYTES_PER_SAMPLE);
+  await mkdir(join(target, voice), {recursive: true});
+  const wav = createWriteStream(join(target, audio));
+  wav.write(wavHeader(samples));
+  await pipeline(createReadStream(source), wav);
+  const {passages, recognisedText: text, phoneModel} = row;
+  return {
+    audio,
+    voice,
+    seconds: samples / SAMPLE_RATE,
+    passages,
+    text,
+    phoneModel,
+  };
+}
+
+runCommand(async () => {
+  const [target, ...extra] = process.argv.slice(2);
+  if (!target || target.startsWith('-') || extra.length > 0) {
+    throw new Error('Usage: npm run server:export -- FOLDER');
+  }
+  const settings = readSettings(process.env);
+  const folder = new AudioFolder(settings.uploadDir);
+  await folder.check();
+  const rows = await readRows(settings.databaseUrl);
+
+  await mkdir(target, {recursive: true, mode: 0o750});
+  if ((await readdir(target)).length > 0) {
+    throw new Error(
+      `${target} must be empty, so that no recording outlives its deletion there.`,
+    );
+  }
+  const manifest = join(target, 'manifest.jsonl');
+  await writeFile(manifest, '');
+  let exported = 0;
+  for (const row of rows) {
+    const source = folder.path(row.file);
+    if ((await stat(source).catch(() => null))?.size === row.bytes) {
+      await appendFile(
+        manifest,
+        `${JSON.stringify(await exportRecording(row, source, target))}\n`,
+      );
+      exported++;
+    } else {
+      console.error(
+        `Left out ${row.remoteKey}: ${source} is missing or of the wrong size.`,
+      );
+      process.exitCode = 1;
+    }
+  }
+  console.log(`Exported ${exported} of ${rows.length} recordings to ${target}`);
+});

@@ -1,0 +1,2 @@
+export {EngineSettings} from './EngineSettings';
+export {SharingSettings} from './SharingSettings';

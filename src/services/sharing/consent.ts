@@ -1,0 +1,82 @@
+import {v4 as uuid} from 'uuid';
+import {z} from 'zod';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {Document, Documents} from '../storage';
+
+/** The share of consenting installs that send anything. */
+export const SAMPLED_SHARE = 0.05;
+
+const schema = z.object({
+  asked: z.boolean(),
+  agreed: z.boolean(),
+  childAgreed: z.boolean(),
+  installId: z.uuid(),
+  sampled: z.boolean(),
+  /** When the choices last changed. */
+  decidedAt: z.iso.datetime(),
+});
+
+export type ConsentRecord = z.infer<typeof schema>;
+export type ConsentChoice = Pick<ConsentRecord, 'agreed' | 'childAgreed'>;
+
+export interface Consent {
+  store: StoreApi<ConsentRecord>;
+  load(): Promise<void>;
+  /** Takes effect even if the disk is full. Declining also withdraws the parent's consent. */
+  decide(choice: ConsentChoice): Promise<void>;
+  /** Whether such a session may be sent now. */
+  shares(session?: {isChild: boolean}): boolean;
+}
+
+export function consentDocument(documents: Documents): Document<ConsentRecord> {
+  return documents.at('consent', {version: 1, schema});
+}
+
+export function createConsent(deps: {
+  documents: Documents;
+  random(): number;
+}): Consent {
+  const document = consentDocument(deps.documents);
+  const store = createStore<ConsentRecord>(() => ({
+    asked: false,
+    agreed: false,
+    childAgreed: false,
+    installId: uuid(),
+    sampled: false,
+    decidedAt: new Date().toISOString(),
+  }));
+
+  /** A read that failed at launch must not cost the install ID, the only key to deletion. */
+  async function firstRecord(): Promise<ConsentRecord> {
+    return (
+      (await document.read()) ?? {
+        ...store.getState(),
+        sampled: deps.random() < SAMPLED_SHARE,
+      }
+    );
+  }
+
+  return {
+    store,
+
+    async load() {
+      store.setState((await document.read()) ?? {});
+    },
+
+    async decide({agreed, childAgreed}) {
+      store.setState({
+        ...(store.getState().asked ? {} : await firstRecord()),
+        asked: true,
+        agreed,
+        childAgreed: agreed && childAgreed,
+        decidedAt: new Date().toISOString(),
+      });
+      await document.write(store.getState());
+    },
+
+    shares(session) {
+      const {agreed, sampled, childAgreed} = store.getState();
+      return agreed && sampled && (childAgreed || !session?.isChild);
+    },
+  };
+}

@@ -1,0 +1,4 @@
+<resources>
+    <!-- Dark in every theme, since a bright phone disturbs a dark mosque. -->
+    <color name="launch_ground">#0E1726</color>
+</resources>

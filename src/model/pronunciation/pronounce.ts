@@ -3,14 +3,21 @@ import {noonBefore} from './noon';
 import {areOpeningLetters, nameLetters} from './openingLetters';
 import {startFrom} from './starting';
 
-/** The mushaf leaves the long vowel of the name Allah unwritten. */
 const NAME_OF_GOD = /للa(?=ه([aiu]|uممa)$)/;
+
 /** Its lam follows the article's or the preposition's, unlike that of كلّه. */
 function hasNameOfGod(letters: readonly Letter[]): boolean {
   return letters.some(
     (letter, i) =>
       letter.shadda && letter.base === 'ل' && letters[i - 1]?.base === 'ل',
   );
+}
+
+/** The mushaf writes no letter for the long vowel of ٱللَّه, nor for the first of لِيَسُـُٔواْ. */
+function withUnwrittenVowel(letters: readonly Letter[], said: string): string {
+  return hasNameOfGod(letters)
+    ? said.replace(NAME_OF_GOD, 'للA')
+    : said.replace('يaسuءU', 'يaسUءU');
 }
 
 function lengthen(said: string): string {
@@ -62,7 +69,7 @@ function say(letters: readonly Letter[], after: Letter | undefined): string {
       break;
     }
   }
-  return hasNameOfGod(letters) ? said.replace(NAME_OF_GOD, 'للA') : said;
+  return withUnwrittenVowel(letters, said);
 }
 
 function sayJoined(
@@ -81,9 +88,8 @@ function sayJoined(
 
 function sayPaused(letters: readonly Letter[]): string {
   const said = say(letters, undefined);
-  const heard = letters.filter(letter => letter.silent !== 'always');
-  const last = heard[heard.length - 1];
-  const beforeLast = heard[heard.length - 2];
+  const last = letters[letters.length - 1];
+  const beforeLast = letters[letters.length - 2];
   if (last?.base === 'ة') {
     return `${said.slice(0, -2)}ه`;
   }
@@ -103,7 +109,7 @@ function sayPaused(letters: readonly Letter[]): string {
  * joined on both sides, started from, paused on, and said alone.
  */
 export function pronounce(text: string, nextText: string): string[] {
-  const letters = lettersOf(text);
+  const letters = lettersOf(text).filter(({silent}) => silent !== 'always');
   const [after] = lettersOf(nextText, 1);
   const named = areOpeningLetters(letters);
   const joined = named

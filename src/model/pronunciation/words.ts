@@ -1,8 +1,8 @@
 import {
   WORD_COUNT,
-  ayahId,
   ayahOfWord,
   getAyah,
+  parseAyahKey,
   wordText,
   type WordId,
 } from '../quran';
@@ -13,7 +13,9 @@ import {PHRASE_TEXTS} from './phrases';
 import {VARIANTS} from './variants';
 
 const VARIANT_OF_AYAH = new Map(
-  VARIANTS.map(([surah, ayah, variant]) => [ayahId(surah, ayah), variant]),
+  VARIANTS.flatMap(variant =>
+    variant.ayahs.split(' ').map(key => [parseAyahKey(key), variant] as const),
+  ),
 );
 
 function opensSurah(word: WordId): boolean {

@@ -1,5 +1,14 @@
 import {z} from 'zod';
-import {isAyah} from '../quran';
+import type {KhatmaMove} from '../prayer/PrayerFollower';
+import type {AyahRef} from '../prayer/rakah';
+import {
+  AYAH_COUNT,
+  ayahId,
+  getAyah,
+  isAyah,
+  WORD_COUNT,
+  type AyahId,
+} from '../quran';
 
 export const KHATMA_KINDS = ['tarawih', 'qiyam'] as const;
 
@@ -36,3 +45,80 @@ export const khatmaUpdateSchema = z.object({
 export type KhatmaKind = (typeof KHATMA_KINDS)[number];
 export type Khatma = z.infer<typeof khatmaSchema>;
 export type KhatmaUpdate = z.infer<typeof khatmaUpdateSchema>;
+
+/** Al-Fatiha opens every rak'ah, so a khatma's own text begins after it. */
+const BEGINNING = ayahId(2, 1);
+
+function placeOf(id: AyahId): AyahRef {
+  const {surah, number} = getAyah(id);
+  return {surah, ayah: number};
+}
+
+export function ayahAt({surah, ayah}: AyahRef): AyahId {
+  return ayahId(surah, ayah);
+}
+
+export function positionOf({nextSurah, nextAyah}: Khatma): AyahId {
+  return ayahId(nextSurah, nextAyah);
+}
+
+/** Where the imam is expected after al-Fatiha. */
+export function resumesAt(khatma: Khatma): AyahId {
+  return Math.max(BEGINNING, positionOf(khatma));
+}
+
+/** The share of the Quran that lies before an ayah, by words, since ayahs differ so in length. */
+export function progressAt(ayah: AyahId): number {
+  return ayah <= BEGINNING ? 0 : getAyah(ayah).firstWord / WORD_COUNT;
+}
+
+export function newKhatma(
+  id: string,
+  kind: KhatmaKind,
+  updatedAt: string,
+): Khatma {
+  const {surah, ayah} = placeOf(BEGINNING);
+  return {
+    id,
+    kind,
+    locked: false,
+    nextSurah: surah,
+    nextAyah: ayah,
+    updatedAt,
+    completions: 0,
+    movedBy: null,
+  };
+}
+
+export function updateOf(
+  khatma: Khatma,
+  move: KhatmaMove | null,
+): KhatmaUpdate {
+  const from = placeOf(positionOf(khatma));
+  return {
+    kind: khatma.kind,
+    from,
+    to: move ? placeOf(Math.max(BEGINNING, move.next % AYAH_COUNT)) : from,
+    completed: move?.completed ?? false,
+    jumpedTo: move && move.jumpedTo !== null ? placeOf(move.jumpedTo) : null,
+    undone: false,
+  };
+}
+
+export function hasMoved({from, to, completed}: KhatmaUpdate): boolean {
+  return completed || ayahAt(from) !== ayahAt(to);
+}
+
+/** What an update changes in its khatma, or changes back once it is undone. */
+export function changesFor(
+  {completions}: Khatma,
+  {from, to, completed, undone}: KhatmaUpdate,
+): Partial<Khatma> {
+  const {surah, ayah} = undone ? from : to;
+  const step = undone ? -1 : 1;
+  return {
+    nextSurah: surah,
+    nextAyah: ayah,
+    completions: Math.max(0, completions + (completed ? step : 0)),
+  };
+}

@@ -12,6 +12,7 @@ import type {Recordings} from '../recording';
 import {createSerial} from '../serial';
 import type {Documents} from '../storage';
 import {Catalogue} from './Catalogue';
+import {Hooks, type Hook} from './Hooks';
 import {sessionDocument, sessionsAmong} from './sessionKeys';
 
 export interface RecordsState {
@@ -20,18 +21,9 @@ export interface RecordsState {
   status: 'loading' | 'ready' | 'failed';
 }
 
-type Hook<T> = (value: T) => unknown;
-
-function listen<T>(hooks: Set<Hook<T>>, hook: Hook<T>): () => void {
-  hooks.add(hook);
-  return () => {
-    hooks.delete(hook);
-  };
-}
-
-/** One hook's failure stops neither the others nor the save or deletion that called them. */
-async function call<T>(hooks: Set<Hook<T>>, value: T): Promise<void> {
-  await Promise.allSettled([...hooks].map(async hook => hook(value)));
+/** A kill between a session's write and its entry's leaves the entry missing, or checking for ever. */
+function isUnsettled(entry: Entry | undefined): boolean {
+  return !entry || (entry.kind === 'recitation' && entry.checking);
 }
 
 /**
@@ -47,14 +39,14 @@ export class Records {
   private readonly recordings: Recordings;
   private readonly inTurn = createSerial();
   private readonly hooks = {
-    saved: new Set<Hook<Session>>(),
-    finished: new Set<Hook<Session>>(),
-    deleted: new Set<Hook<string>>(),
+    saved: new Hooks<Session>(),
+    finished: new Hooks<Session>(),
+    deleted: new Hooks<string>(),
   };
   /** A late save, such as a second pass's, must not bring these back. */
   private readonly deleted = new Set<string>();
   private readonly leftLive = new Map<string, Session>();
-  /** Null when the storage couldn't be listed. */
+  /** Gives null when the storage can't be listed, and the next use tries again. */
   private catalogue: Promise<Catalogue | null> | undefined;
 
   constructor(documents: Documents, recordings: Recordings) {
@@ -109,7 +101,7 @@ export class Records {
       kindOf(session),
       session.id,
     ).write(session);
-    call(this.hooks.saved, session);
+    this.hooks.saved.call(session);
     const saved = await saving;
     if (session.state !== 'live') {
       await this.list(session);
@@ -142,7 +134,7 @@ export class Records {
     }));
     await Promise.all([
       sessionDocument(this.documents, kind, id).remove(),
-      call(this.hooks.deleted, id),
+      this.hooks.deleted.call(id),
     ]);
     await Promise.allSettled([
       this.recordings.remove(id),
@@ -150,18 +142,34 @@ export class Records {
     ]);
   }
 
-  onSaved(hook: Hook<Session>): () => void {
-    return listen(this.hooks.saved, hook);
+  /** Gives the session as it is stored, and again each time that it is saved. */
+  watch<Kind extends SessionKind>(
+    kind: Kind,
+    id: string,
+    show: Hook<Sessions[Kind] | null>,
+  ): () => void {
+    let overtaken = false;
+    this.get(kind, id).then(session => overtaken || show(session));
+    const unhook = this.hooks.saved.add(session => {
+      if (session.id === id) {
+        overtaken = true;
+        show(session as Sessions[Kind]);
+      }
+    });
+    return () => {
+      overtaken = true;
+      unhook();
+    };
   }
 
   /** Called once for each session, when it is first saved in a state other than `live`. */
   onFinished(hook: Hook<Session>): () => void {
-    return listen(this.hooks.finished, hook);
+    return this.hooks.finished.add(hook);
   }
 
   /** The session's audio is removed once the hook has ended. */
   onDeleted(hook: Hook<string>): () => void {
-    return listen(this.hooks.deleted, hook);
+    return this.hooks.deleted.add(hook);
   }
 
   private async list(session: Session): Promise<void> {
@@ -175,12 +183,13 @@ export class Records {
     this.store.setState({entries: [entry, ...others].sort(newestFirst)});
     await Promise.all([
       catalogue?.put(entry),
-      others.length === entries.length && call(this.hooks.finished, session),
+      others.length === entries.length && this.hooks.finished.call(session),
     ]);
   }
 
   private open(onNewest?: () => void): Promise<Catalogue | null> {
     this.catalogue ??= this.audit(onNewest).catch(() => {
+      this.catalogue = undefined;
       this.store.setState({status: 'failed'});
       return null;
     });
@@ -200,7 +209,7 @@ export class Records {
 
     const stored = sessionsAmong(keys);
     for (const [id, kind] of stored) {
-      if (!catalogue.get(id)) {
+      if (isUnsettled(catalogue.get(id))) {
         await this.adopt(catalogue, kind, id);
       }
     }

@@ -1,0 +1,95 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {useServices} from '../../contexts';
+import {useFormat} from '../../i18n';
+import {ayahAt, hasMoved, type KhatmaUpdate} from '../../model/records/khatma';
+import {spacing, type Ink} from '../../theme';
+import {AppText, Button, Icon, LeadCard, type IconName} from '../common';
+import {KhatmaPlace} from './KhatmaPlace';
+
+function captionOf(update: KhatmaUpdate, latest: boolean) {
+  if (update.undone || !hasMoved(update)) {
+    return 'stayedAt';
+  }
+  if (update.completed) {
+    return 'beginsAgainAt';
+  }
+  return latest ? 'resumesAt' : 'reached';
+}
+
+/** What a prayer did to its khatma. It can be undone until something else moves the khatma. */
+export function KhatmaUpdateCard({
+  prayerId,
+  update,
+}: {
+  prayerId: string;
+  update: KhatmaUpdate;
+}): ReactElement {
+  const {t} = useTranslation(['prayer', 'common']);
+  const format = useFormat();
+  const {khatmas, prayer} = useServices();
+  const {kind, from, to, jumpedTo, completed, undone} = update;
+  const latest = useStore(
+    khatmas.store,
+    both => both[kind].movedBy === prayerId,
+  );
+  return (
+    <LeadCard>
+      {jumpedTo && !undone && (
+        <Note
+          icon="debug-step-over"
+          ink="warn"
+          text={t('khatma.jumped', {
+            began: format.ayah(ayahAt(jumpedTo)),
+            expected: format.ayah(ayahAt(from)),
+          })}
+        />
+      )}
+      {completed && !undone && (
+        <Note icon="check-decagram" ink="good" text={t('khatma.completed')} />
+      )}
+      <KhatmaPlace
+        caption={t(`khatma.${captionOf(update, latest)}`)}
+        ayah={ayahAt(undone ? from : to)}
+        trailing={
+          latest && (
+            <Button
+              compact
+              kind="quiet"
+              label={t(undone ? 'khatma.redo' : 'common:undo')}
+              onPress={() => prayer.setKhatmaUndone(prayerId, !undone)}
+              style={styles.undo}
+            />
+          )
+        }
+      />
+    </LeadCard>
+  );
+}
+
+function Note({
+  icon,
+  ink,
+  text,
+}: {
+  icon: IconName;
+  ink: Ink;
+  text: string;
+}): ReactElement {
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} ink={ink} size={22} />
+      <AppText variant="label" ink={ink} style={styles.words}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  words: {flex: 1},
+  undo: {marginHorizontal: -spacing.sm},
+});

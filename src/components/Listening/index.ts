@@ -1,0 +1,3 @@
+export {LevelBars} from './LevelBars';
+export {ListeningBanner} from './ListeningBanner';
+export {SoundLevel} from './SoundLevel';

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Row, Section} from '../common';
+
+const STEPS = [
+  ['lay', 'cellphone'],
+  ['follow', 'book-open-page-variant-outline'],
+  ['review', 'format-list-checks'],
+] as const;
+
+/** For someone who hasn't followed a prayer yet. */
+export function Guide(): ReactElement {
+  const {t} = useTranslation('prayer');
+  return (
+    <Section title={t('guide.title')}>
+      {STEPS.map(([step, icon]) => (
+        <Row
+          key={step}
+          icon={icon}
+          title={t(`guide.${step}.title`)}
+          detail={t(`guide.${step}.detail`)}
+        />
+      ))}
+    </Section>
+  );
+}

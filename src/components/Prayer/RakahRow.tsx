@@ -1,0 +1,76 @@
+import type {TFunction} from 'i18next';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat, type Formats} from '../../i18n';
+import type {Rakah, Slip} from '../../model/prayer/rakah';
+import {ayahId, type AyahId} from '../../model/quran';
+import {ayahAt} from '../../model/records/khatma';
+import {AppText, Row} from '../common';
+import {nameAyahs} from './heading';
+
+/** A longer leap forward is going elsewhere, not skipping. */
+const LONGEST_SKIP = 3;
+
+function describeSlip(
+  slip: Slip,
+  t: TFunction<'prayer'>,
+  format: Formats,
+): string {
+  const [at, wentTo] = [ayahAt(slip.at), ayahAt(slip.wentTo)];
+  const what =
+    wentTo > at && wentTo - at <= LONGEST_SKIP
+      ? t('summary.skipped', {passage: nameAyahs(at, wentTo - 1, format)})
+      : t('summary.slid', {at: format.ayah(at), wentTo: format.ayah(wentTo)});
+  return slip.returned ? t('summary.returned', {slip: what}) : what;
+}
+
+function openingOf({joinedLate, fatihaComplete}: Rakah) {
+  if (joinedLate) {
+    return 'joinedLate';
+  }
+  return fatihaComplete ? 'fatihaComplete' : 'fatihaPartial';
+}
+
+interface RakahRowProps {
+  rakah: Rakah;
+  onOpen(ayah: AyahId): void;
+}
+
+export function RakahRow({rakah, onOpen}: RakahRowProps): ReactElement {
+  const {t} = useTranslation('prayer');
+  const format = useFormat();
+  const {index, segments, slips, passedOver, silent} = rakah;
+  const badge = format.number(index);
+  if (silent) {
+    return <Row badge={badge} tone="neutral" title={t('summary.silent')} />;
+  }
+
+  const {surah, fromAyah} = segments[0] ?? {surah: 1, fromAyah: 1};
+  const notes = [
+    ...passedOver.map(passage => ({
+      ink: 'warn' as const,
+      text: t('summary.passedOver', {passage: format.passage(passage)}),
+    })),
+    ...slips.map(slip => ({
+      ink: 'bad' as const,
+      text: describeSlip(slip, t, format),
+    })),
+  ];
+  return (
+    <Row
+      badge={badge}
+      title={segments.map(format.passage).join('\n') || format.surah(1)}
+      detail={
+        <>
+          {t(`summary.${openingOf(rakah)}`)}
+          {notes.map(({ink, text}, place) => (
+            <AppText key={place} variant="small" ink={ink}>
+              {`\n${text}`}
+            </AppText>
+          ))}
+        </>
+      }
+      onPress={() => onOpen(ayahId(surah, fromAyah))}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useStore} from 'zustand';
+import {useServices} from '../../contexts';
+import {wordText, type WordId} from '../../model/quran';
+import {radii, spacing, themedStyles, useTheme} from '../../theme';
+import {AppText, Column, useIsShort} from '../common';
+import {LevelBars, ListeningBanner} from '../Listening';
+
+const MOST_WORDS = 8;
+
+/** Stands in the page's place until the first one is found. */
+export function Waiting({shared}: {shared: readonly WordId[]}): ReactElement {
+  const styles = useStyles();
+  const troubled = useStore(
+    useServices().listening.store,
+    state => state.problem !== null,
+  );
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.stage}>
+      <Column>
+        {troubled ? <ListeningBanner /> : <Hearing shared={shared} />}
+      </Column>
+    </ScrollView>
+  );
+}
+
+function Hearing({shared}: {shared: readonly WordId[]}): ReactElement {
+  const {t} = useTranslation('prayer');
+  const styles = useStyles();
+  const {page} = useTheme();
+  const size = useIsShort() ? 88 : 152;
+  const starting = useStore(
+    useServices().listening.store,
+    state => state.phase === 'starting',
+  );
+  return (
+    <View style={styles.hearing}>
+      <View style={styles.halo}>
+        <View style={[styles.disc, {width: size, height: size}]}>
+          <LevelBars height={size * 0.44} ink="good" />
+        </View>
+      </View>
+      {shared.length > 0 ? (
+        <QuranText testID="shared" size={40} color={page.green}>
+          {shared.slice(-MOST_WORDS).map(wordText).join(' ')}
+        </QuranText>
+      ) : (
+        <AppText variant="heading" centred>
+          {t(starting ? 'live.starting' : 'live.waiting')}
+        </AppText>
+      )}
+      <AppText ink="muted" centred>
+        {t(shared.length > 0 ? 'live.sharedHelp' : 'live.waitingHelp')}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({page}) => ({
+  stage: {flexGrow: 1, justifyContent: 'center'},
+  hearing: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  halo: {
+    marginBottom: spacing.md,
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: page.ornament,
+    borderRadius: radii.pill,
+  },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: page.wash,
+  },
+}));

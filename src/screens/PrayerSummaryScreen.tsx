@@ -1,0 +1,106 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Banner,
+  Button,
+  Disclaimer,
+  EmptyState,
+  FailedState,
+  HeroScreen,
+  LoadingState,
+} from '../components/common';
+import {KhatmaUpdateCard} from '../components/Khatma/KhatmaUpdateCard';
+import {PrayerFigures} from '../components/Prayer/PrayerFigures';
+import {RakahRow} from '../components/Prayer/RakahRow';
+import {UnsavedBanner} from '../components/Record/StorageBanner';
+import {useSession} from '../hooks/useSession';
+import {useFormat} from '../i18n';
+import {pageOfAyah, type AyahId} from '../model/quran';
+import type {StackScreenProps} from '../navigation/routes';
+import {spacing} from '../theme';
+
+export function PrayerSummaryScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PrayerSummary'>): ReactElement {
+  const {t} = useTranslation(['prayer', 'record', 'common']);
+  const format = useFormat();
+  const session = useSession('prayer', route.params.id);
+  if (!session) {
+    return (
+      <HeroScreen back title={t('summary.title')}>
+        {session === null ? (
+          <FailedState
+            title={t('record:unopenable')}
+            message={t('record:unopenableHelp')}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </HeroScreen>
+    );
+  }
+
+  function openPage(ayah: AyahId): void {
+    navigation.popTo('Tabs', {
+      screen: 'Mushaf',
+      params: {page: pageOfAyah(ayah), ayah},
+    });
+  }
+
+  const {id, startedAt, endedAt, rakahs, khatmaUpdate, recovered} = session;
+  const heard = rakahs.length > 0;
+  const seconds =
+    Math.max(0, Date.parse(endedAt) - Date.parse(startedAt)) / 1000;
+  const subtitle = [
+    format.facts(format.day(startedAt), format.time(startedAt)),
+    format.facts(
+      heard && t('rakahs', {count: rakahs.length}),
+      format.duration(seconds),
+    ),
+  ];
+  return (
+    <HeroScreen
+      back
+      title={t('summary.title')}
+      subtitle={subtitle.join('\n')}
+      time={startedAt}
+      lead={
+        khatmaUpdate ? (
+          <KhatmaUpdateCard prayerId={id} update={khatmaUpdate} />
+        ) : (
+          heard && <PrayerFigures rakahs={rakahs} />
+        )
+      }>
+      <UnsavedBanner />
+      {recovered && (
+        <Banner
+          tone="info"
+          icon="backup-restore"
+          message={t('summary.recovered')}
+        />
+      )}
+      {heard ? (
+        <View role="list" style={styles.rakahs}>
+          {rakahs.map(rakah => (
+            <View role="listitem" key={rakah.index}>
+              <RakahRow rakah={rakah} onOpen={openPage} />
+            </View>
+          ))}
+        </View>
+      ) : (
+        <EmptyState
+          icon="ear-hearing-off"
+          tone="neutral"
+          title={t('summary.empty')}
+          message={t('summary.emptyHelp')}
+        />
+      )}
+      {heard && <Disclaimer />}
+      <Button label={t('common:done')} onPress={() => navigation.goBack()} />
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({rakahs: {gap: spacing.sm}});

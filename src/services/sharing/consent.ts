@@ -1,6 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createSerial} from '../serial';
 import type {Document, Documents} from '../storage';
 
 /** The share of consenting installs that send anything. */
@@ -18,6 +19,8 @@ const schema = z.object({
 
 export type ConsentRecord = z.infer<typeof schema>;
 export type ConsentChoice = Pick<ConsentRecord, 'agreed' | 'childAgreed'>;
+
+const DECLINED: ConsentChoice = {agreed: false, childAgreed: false};
 
 export interface Consent {
   store: StoreApi<ConsentRecord>;
@@ -37,10 +40,16 @@ export function createConsent(deps: {
   random(): number;
 }): Consent {
   const document = consentDocument(deps.documents);
+  // A stored agreement counts only beside its seal. A full disk can't take a
+  // withdrawal, but it can still lose the seal.
+  const seal = deps.documents.at('consentSeal', {
+    version: 1,
+    schema: z.literal(true),
+  });
+  const inTurn = createSerial();
   const store = createStore<ConsentRecord>(() => ({
+    ...DECLINED,
     asked: false,
-    agreed: false,
-    childAgreed: false,
     installId: uuid(),
     sampled: false,
     decidedAt: new Date().toISOString(),
@@ -56,11 +65,23 @@ export function createConsent(deps: {
     );
   }
 
+  async function save(): Promise<void> {
+    const record = store.getState();
+    await seal.remove();
+    if ((await document.write(record)) && record.agreed) {
+      await seal.write(true);
+    }
+  }
+
   return {
     store,
 
     async load() {
-      store.setState((await document.read()) ?? {});
+      const [record, sealed] = await Promise.all([
+        document.read(),
+        seal.read(),
+      ]);
+      store.setState({...record, ...(sealed ? {} : DECLINED)});
     },
 
     async decide({agreed, childAgreed}) {
@@ -71,7 +92,7 @@ export function createConsent(deps: {
         childAgreed: agreed && childAgreed,
         decidedAt: new Date().toISOString(),
       });
-      await document.write(store.getState());
+      await inTurn(save);
     },
 
     shares(session) {

@@ -1,3 +1,4 @@
+import arAbout from './ar/about';
 import arCommon from './ar/common';
 import arMushaf from './ar/mushaf';
 import arPrayer from './ar/prayer';
@@ -5,6 +6,7 @@ import arRecite from './ar/recite';
 import arRecord from './ar/record';
 import arSettings from './ar/settings';
 import arSharing from './ar/sharing';
+import enAbout from './en/about';
 import enCommon from './en/common';
 import enMushaf from './en/mushaf';
 import enPrayer from './en/prayer';
@@ -16,6 +18,7 @@ import enSharing from './en/sharing';
 /** One namespace for each area of the app. */
 export const resources = {
   en: {
+    about: enAbout,
     common: enCommon,
     mushaf: enMushaf,
     prayer: enPrayer,
@@ -25,6 +28,7 @@ export const resources = {
     sharing: enSharing,
   },
   ar: {
+    about: arAbout,
     common: arCommon,
     mushaf: arMushaf,
     prayer: arPrayer,

@@ -6,11 +6,13 @@ import type {Device} from '../ports/Device';
 import type {Documents} from '../services/storage';
 import {THEME_NAMES} from '../theme/themes';
 
+export const ORIENTATIONS = ['auto', 'portrait', 'landscape'] as const;
+
 const preferencesSchema = z.object({
   /** Null follows the phone. */
   language: z.enum(LANGUAGES).nullable(),
   theme: z.enum(THEME_NAMES),
-  orientation: z.enum(['auto', 'portrait', 'landscape']),
+  orientation: z.enum(ORIENTATIONS),
   translation: z.boolean(),
   lastPage: z.int().min(1).max(PAGE_COUNT),
 });

@@ -9,6 +9,8 @@ export interface Sky {
   glow: string;
   text: string;
   softText: string;
+  /** The ground of a button that stands on the sky. */
+  glass: string;
 }
 
 export const DAY_SKY: Sky = {
@@ -20,6 +22,7 @@ export const DAY_SKY: Sky = {
   glow: '#F8E7B0',
   text: '#FFFFFF',
   softText: '#EAFBE4',
+  glass: '#FFFFFF1F',
 };
 
 export const NIGHT_SKY: Sky = {
@@ -31,6 +34,7 @@ export const NIGHT_SKY: Sky = {
   glow: '#F8E7B0',
   text: '#FFFFFF',
   softText: '#DCE5F5',
+  glass: '#FFFFFF1F',
 };
 
 export function skyAt(time: Date): Sky {

@@ -35,6 +35,9 @@ export interface Theme {
     faded: string;
     ornament: string;
     ornamentWash: string;
+    /** The field of the two opening pages' illumination, and the lines on it. */
+    lapis: string;
+    gilt: string;
     green: string;
     red: string;
     amber: string;
@@ -82,10 +85,12 @@ const light: Theme = {
     faded: '#A3A39E',
     ornament: '#9A7B2E',
     ornamentWash: '#F6F1E3',
+    lapis: '#1F3860',
+    gilt: '#DCC382',
     green: '#1B7A2B',
     red: '#B91C1C',
     amber: '#9A5400',
-    grey: '#666C78',
+    grey: '#5F6571',
     wash: '#DDF5DA',
   },
 };
@@ -158,10 +163,12 @@ const dark: Theme = {
     faded: '#5C677A',
     ornament: '#C9AE6B',
     ornamentWash: '#1F252E',
+    lapis: '#16284A',
+    gilt: '#A8914F',
     green: '#6FD58A',
     red: '#FF8A80',
     amber: '#F2C063',
-    grey: '#98A2B3',
+    grey: '#A3AEBF',
     wash: '#1E4236',
   },
 };

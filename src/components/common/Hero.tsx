@@ -59,9 +59,19 @@ export function Hero({
         />
         <Column style={styles.heading}>
           <View style={styles.bar}>
-            {back && <BackButton color={sky.text} style={styles.button} />}
+            {back && (
+              <BackButton
+                color={sky.text}
+                style={{backgroundColor: sky.glass}}
+              />
+            )}
             {short ? words : <View style={styles.wordsInBar} />}
-            {!back && <SettingsButton color={sky.text} style={styles.button} />}
+            {!back && (
+              <SettingsButton
+                color={sky.text}
+                style={{backgroundColor: sky.glass}}
+              />
+            )}
           </View>
           {!short && words}
         </Column>
@@ -75,7 +85,6 @@ const styles = StyleSheet.create({
   hero: {paddingBottom: spacing.lg},
   heading: {gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.xl},
   bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  button: {backgroundColor: '#FFFFFF1F'},
   words: {minHeight: 88, gap: spacing.xs, paddingHorizontal: spacing.xs},
   wordsInBar: {flex: 1},
   lead: {marginTop: -OVERLAP},

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import type {Language} from '../../i18n';
 import {radii, spacing, themedStyles} from '../../theme';
 import {AppText} from './AppText';
 import {Tappable} from './Tappable';
@@ -7,7 +8,7 @@ import {Tappable} from './Tappable';
 interface SegmentedProps<T> {
   /** What is being chosen, for a screen reader. */
   label: string;
-  options: readonly {value: T; label: string}[];
+  options: readonly {value: T; label: string; language?: Language}[];
   value: T;
   onChange(value: T): void;
 }
@@ -34,6 +35,7 @@ export function Segmented<T extends string>({
             <AppText
               variant="label"
               ink="neutral"
+              language={option.language}
               centred
               style={chosen && styles.chosenLabel}>
               {option.label}

@@ -1,4 +1,5 @@
 import {AudioManager, type SessionOptions} from 'react-native-audio-api';
+import {createSerial} from '../src/services/serial';
 
 /** iOS has one audio session, which the microphone and the player take in turn. */
 export interface AudioSession {
@@ -7,19 +8,25 @@ export interface AudioSession {
 }
 
 export function createAudioSession(): AudioSession {
+  // The library runs these calls concurrently, and a late deactivation stops the recorder.
+  const inTurn = createSerial();
   let claims = 0;
+
+  async function release(claim: number): Promise<void> {
+    // A player that is winding down must not silence the microphone that followed it.
+    if (claim === claims) {
+      // iOS reports an error while audio is still draining, and deactivates all the same.
+      await AudioManager.setAudioSessionActivity(false).catch(() => {});
+    }
+  }
+
   return {
-    async claim(options) {
-      const claim = ++claims;
-      AudioManager.setAudioSessionOptions(options);
-      await AudioManager.setAudioSessionActivity(true);
-      return async () => {
-        // A player that is winding down must not silence the microphone that followed it.
-        if (claim === claims) {
-          // iOS reports an error while audio is still draining, and deactivates all the same.
-          await AudioManager.setAudioSessionActivity(false).catch(() => {});
-        }
-      };
-    },
+    claim: options =>
+      inTurn(async () => {
+        AudioManager.setAudioSessionOptions(options);
+        await AudioManager.setAudioSessionActivity(true);
+        const claim = ++claims;
+        return () => inTurn(() => release(claim));
+      }),
   };
 }

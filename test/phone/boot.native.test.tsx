@@ -1,0 +1,47 @@
+import {natives, phone} from './support/natives';
+import 'react-native-gesture-handler/jestSetup';
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {AppRegistry, NativeModules} from 'react-native';
+import common from '../../src/i18n/ar/common';
+import settings from '../../src/i18n/ar/settings';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+jest.mock('../../src/assets/mark.svg', () => 'Mark');
+
+const fetch = jest.fn();
+Object.assign(globalThis, {fetch, OrtApi: {listSupportedBackends: () => []}});
+NativeModules.Onnxruntime = {};
+phone.languages = ['ar'];
+
+const register = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+
+it('boots index.js in the phone’s language, asks once for consent, and makes no request', async () => {
+  const [name, provider] = register.mock.calls.at(-1)!;
+  expect(name).toBe('Masma');
+  const Root = provider();
+  const patiently = {timeout: 30_000};
+
+  render(<Root />);
+  fireEvent.press(
+    await screen.findByText(settings.consent.decline, {}, patiently),
+  );
+  await screen.findByText(common.tabs.Prayer, {}, patiently);
+  expect(natives.OrientationDirector.unlock).toHaveBeenCalled();
+
+  // Android mounts the app anew when it recreates the activity.
+  screen.unmount();
+  render(<Root />);
+  await screen.findByText(common.tabs.Prayer, {}, patiently);
+  expect(screen.queryByText(settings.consent.decline)).toBeNull();
+  expect(fetch).not.toHaveBeenCalled();
+});

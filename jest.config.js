@@ -17,7 +17,7 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.native.test.{ts,tsx}'],
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@sayem314|@notifee|uuid))',
+        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@sayem314|@notifee|@dr.pogodin|onnxruntime-react-native|uuid))',
       ],
     },
   ],

@@ -28,4 +28,6 @@ export interface Ports {
   background: Background;
   /** Null in a build without a backend address. */
   backend: Backend | null;
+  /** From 0 up to 1, as `Math.random`. */
+  random(): number;
 }

@@ -1,0 +1,125 @@
+import {
+  PHRASE_NAMES,
+  formIndex,
+  phraseForms,
+  type PhraseName,
+  type Sound,
+} from '../pronunciation';
+import {AYAH_COUNT, ayahOfWord, getAyah, type WordId} from '../quran';
+import type {Arc, Graph} from './Beam';
+import {FATIHA, ayahAround, lastWordOf, surahAround} from './places';
+import {readingsOf} from './readings';
+
+/** The node for whatever isn't the text or a phrase. Words are their own ids. */
+export const OTHER = -1;
+
+export function phraseOf(node: number): PhraseName | undefined {
+  return node < OTHER ? PHRASE_NAMES[OTHER - 1 - node] : undefined;
+}
+
+/** What each turn costs, in the unit of `HeardSound.gains`: a clear sound is worth about 2. */
+const COST = {
+  stopAtAyahEnd: 1.5,
+  stopInsideAyah: 4,
+  wordsAhead: [0, 6, 8],
+  takbir: 1.5,
+  phrase: 3,
+  favoured: 5,
+  resume: 1,
+  nearby: 4,
+  perWordAway: 0.25,
+  /** To the opening of an ayah, from two before his to four after it. */
+  ayahs: [6, 6, 3.5, 4, 8, 8.5, 9],
+};
+const WORDS_BACK = 10;
+const WORDS_AHEAD = 6;
+
+/** What an imam may say next, given where he is. */
+export class PrayerGraph implements Graph {
+  private place: WordId | null = null;
+  private favoured: readonly WordId[] = [];
+  private readonly arcs = new Map<number, Arc[]>();
+  private readonly phrases = PHRASE_NAMES.map(name => [inOneBreath(name)]);
+
+  /** `place` is the last word that he said. */
+  moveTo(place: WordId | null): void {
+    this.place = place;
+    this.arcs.clear();
+  }
+
+  favour(places: readonly WordId[]): void {
+    this.favoured = places;
+    this.arcs.clear();
+  }
+
+  readingsOf(node: number): readonly (readonly Sound[])[] {
+    return node >= 0
+      ? readingsOf(node)
+      : (this.phrases[OTHER - 1 - node] ?? []);
+  }
+
+  arcsFrom(node: number): readonly Arc[] {
+    let arcs = this.arcs.get(node);
+    if (!arcs) {
+      arcs = node >= 0 ? this.fromWord(node) : this.fromStop();
+      this.arcs.set(node, arcs);
+    }
+    return arcs;
+  }
+
+  private fromWord(word: WordId): Arc[] {
+    const ayah = ayahAround(word);
+    const {last} = surahAround(word);
+    const ahead = COST.wordsAhead
+      .map((cost, i) => ({to: word + 1 + i, cost}))
+      .filter(({to}) => to <= last && ayahOfWord(to) <= ayah.id + 1);
+    const stop =
+      word === lastWordOf(ayah) ? COST.stopAtAyahEnd : COST.stopInsideAyah;
+    const isAtPlace = word === this.place || word - 1 === this.place;
+    const stopped = isAtPlace ? this.arcsFrom(OTHER) : [{to: OTHER, cost: 0}];
+    return [
+      ...ahead,
+      ...stopped.map(({to, cost}) => ({to, cost: cost + stop})),
+    ];
+  }
+
+  private fromStop(): Arc[] {
+    return [
+      {to: OTHER, cost: 0},
+      ...PHRASE_NAMES.map((name, i) => ({
+        to: OTHER - 1 - i,
+        cost: name === 'takbir' ? COST.takbir : COST.phrase,
+      })),
+      ...[FATIHA.opening, ...this.favoured].map(to => ({
+        to,
+        cost: COST.favoured,
+      })),
+      ...(this.place === null ? [] : around(this.place)),
+    ];
+  }
+}
+
+function around(place: WordId): Arc[] {
+  const arcs = [{to: place + 1, cost: COST.resume}];
+  for (let away = -WORDS_BACK; away <= WORDS_AHEAD; away++) {
+    const cost = COST.nearby + COST.perWordAway * Math.abs(away);
+    arcs.push({to: place + away, cost});
+  }
+  COST.ayahs.forEach((cost, i) => {
+    const ayah = ayahOfWord(place) - 2 + i;
+    if (ayah >= 0 && ayah < AYAH_COUNT) {
+      arcs.push({to: getAyah(ayah).firstWord, cost});
+    }
+  });
+  const {first, last} = surahAround(place);
+  return arcs.filter(
+    ({to}) => to >= Math.max(first, FATIHA.opening) && to <= last,
+  );
+}
+
+function inOneBreath(name: PhraseName): Sound[] {
+  return phraseForms(name).flatMap(
+    (forms, i, words) =>
+      forms[formIndex(i === 0, i === words.length - 1)].sounds,
+  );
+}

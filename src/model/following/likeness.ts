@@ -1,0 +1,45 @@
+import {BLANK, SOUND_COUNT, isVowel, toSounds} from '../pronunciation';
+
+/** Sounds that a listener takes for one another. */
+const ALIKE = [
+  ...['aA', 'iI', 'uU', 'نمN', 'لنر', 'يN', 'وN', 'مبو', 'ءعه', 'حهخ', 'غرخ'],
+  ...['تطكق', 'دضبج', 'دت', 'ذظضز', 'سصزش', 'ثفس', 'ثذ'],
+];
+
+/** How often each sound is the next one in Arabic speech, given its kind. */
+const RARE = 0.03;
+const COMMON: Record<string, number> = {
+  a: 0.42,
+  iuA: 0.18,
+  لنم: 0.11,
+  ءوهيرIU: 0.06,
+};
+
+const HEARD_RIGHT = 0.85;
+const HEARD_ALIKE = 0.3;
+const HEARD_OTHER = 0.05;
+const HEARD_OTHER_KIND = 0.01;
+
+export const CHANCE = new Float32Array(SOUND_COUNT).fill(RARE);
+for (const [symbols, chance] of Object.entries(COMMON)) {
+  toSounds(symbols).forEach(sound => (CHANCE[sound] = chance));
+}
+
+const alike = ALIKE.map(toSounds);
+
+/** `HEARD_AS[heard][said]`: the chance of hearing one sound when another was said. */
+export const HEARD_AS = Array.from({length: SOUND_COUNT}, (_, heard) =>
+  Float32Array.from({length: SOUND_COUNT}, (__, said) => {
+    if (said === BLANK) {
+      return 0;
+    }
+    if (said === heard) {
+      return HEARD_RIGHT;
+    }
+    if (alike.some(group => group.includes(heard) && group.includes(said))) {
+      return CHANCE[heard] * HEARD_ALIKE;
+    }
+    const sameKind = isVowel(heard) === isVowel(said);
+    return CHANCE[heard] * (sameKind ? HEARD_OTHER : HEARD_OTHER_KIND);
+  }),
+);

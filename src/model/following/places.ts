@@ -1,0 +1,25 @@
+import {ayahOfWord, getAyah, getSurah, type Ayah, type WordId} from '../quran';
+
+export function ayahAround(word: WordId): Ayah {
+  return getAyah(ayahOfWord(word));
+}
+
+export function lastWordOf(ayah: Ayah): WordId {
+  return ayah.firstWord + ayah.wordCount - 1;
+}
+
+/** The first and last word of the word's surah. */
+export function surahAround(word: WordId): {first: WordId; last: WordId} {
+  const {firstAyah, ayahCount} = getSurah(ayahAround(word).surah);
+  return {
+    first: getAyah(firstAyah).firstWord,
+    last: lastWordOf(getAyah(firstAyah + ayahCount - 1)),
+  };
+}
+
+/** Al-Fatiha's words. Its basmala locates nothing, so it is known by `opening`, 1:2. */
+export const FATIHA = {...surahAround(0), opening: getAyah(1).firstWord};
+
+export function wordsFrom(first: WordId, last: WordId): WordId[] {
+  return Array.from({length: last - first + 1}, (_, i) => first + i);
+}

@@ -1,0 +1,80 @@
+import {FATIHA, ayahAround} from '../following/places';
+import {ayahOfWord, getAyah, type AyahId} from '../quran';
+import {LONGEST_SKIP, type Course} from './course';
+import type {Night} from './night';
+import type {AyahRef, Rakah} from './rakah';
+import {ayahDueAfter, lastAyahOf, surahSpans, toSegment} from './spans';
+
+/** Many imams say al-Fatiha's basmala silently, so 1:2–7 make it complete. */
+const FATIHA_AYAHS = [1, 2, 3, 4, 5, ayahOfWord(FATIHA.last)];
+
+export function coursesOf({closed, course}: Night): Course[] {
+  return [...closed.map(each => each.course), ...(course.at ? [course] : [])];
+}
+
+/** The summary's rows. */
+export function rowsOf(night: Night): Rakah[] {
+  return coursesOf(night).map((course, i, all) => {
+    const passed = passedOver(all.slice(0, i + 1));
+    return {
+      index: i + 1,
+      fatihaComplete: FATIHA_AYAHS.every(ayah => holds(course, ayah)),
+      segments: surahSpans(course.spans).map(span =>
+        toSegment(ayahOfWord(span.first), lastAyahOf(span)),
+      ),
+      offTrackEvents: course.slips.length,
+      slips: course.slips.map(({due, wentTo, returned}) => ({
+        at: refOf(ayahOfWord(due)),
+        wentTo: refOf(wentTo),
+        returned,
+      })),
+      silent: !course.at,
+      joinedLate:
+        i === 0 && course.at !== null && !holds(course, FATIHA_AYAHS[0]),
+      passedOver: passed ? [toSegment(passed.from, passed.to)] : [],
+    };
+  });
+}
+
+/** Changes when the rows or the khatma's move do, and costs far less than making them. */
+export function recordKey({closed, course}: Night): string {
+  const spans = course.spans.map(span => [
+    ayahOfWord(span.first),
+    lastAyahOf(span),
+    ayahDueAfter(span.last),
+  ]);
+  return [closed.length, spans, course.slips.map(slip => slip.returned)].join(
+    '/',
+  );
+}
+
+/** The few ayahs, if any, between the previous stop and where the last rak'ah resumed. */
+export function passedOver(
+  courses: readonly Course[],
+): {from: AyahId; to: AyahId} | null {
+  const [before = [], resumed = []] = courses
+    .slice(-2)
+    .map(({spans}) => surahSpans(spans));
+  if (before.length === 0 || resumed.length === 0) {
+    return null;
+  }
+  const stop = before[before.length - 1];
+  const start = ayahAround(resumed[0].first);
+  const count = start.id - lastAyahOf(stop) - 1;
+  return count > 0 &&
+    count <= LONGEST_SKIP &&
+    start.surah === ayahAround(stop.last).surah
+    ? {from: start.id - count, to: start.id - 1}
+    : null;
+}
+
+function holds({spans}: Course, ayah: AyahId): boolean {
+  return spans.some(
+    span => ayahOfWord(span.first) <= ayah && ayah <= lastAyahOf(span),
+  );
+}
+
+function refOf(id: AyahId): AyahRef {
+  const {surah, number} = getAyah(id);
+  return {surah, ayah: number};
+}

@@ -2,14 +2,12 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat, type Formats} from '../../i18n';
+import {LONGEST_SKIP} from '../../model/prayer/course';
 import type {Rakah, Slip} from '../../model/prayer/rakah';
 import {ayahId, type AyahId} from '../../model/quran';
 import {ayahAt} from '../../model/records/khatma';
 import {AppText, Row} from '../common';
 import {nameAyahs} from './heading';
-
-/** A longer leap forward is going elsewhere, not skipping. */
-const LONGEST_SKIP = 3;
 
 function describeSlip(
   slip: Slip,

@@ -7,6 +7,7 @@ import {wordText, type WordId} from '../../model/quran';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
 import {AppText, Column, useIsShort} from '../common';
 import {LevelBars, ListeningBanner} from '../Listening';
+import {QuranText} from '../MushafPage';
 
 const MOST_WORDS = 8;
 

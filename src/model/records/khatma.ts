@@ -1,14 +1,7 @@
 import {z} from 'zod';
-import type {KhatmaMove} from '../prayer/PrayerFollower';
+import {pastFatiha, type KhatmaMove} from '../prayer/khatmaMove';
 import type {AyahRef} from '../prayer/rakah';
-import {
-  AYAH_COUNT,
-  ayahId,
-  getAyah,
-  isAyah,
-  WORD_COUNT,
-  type AyahId,
-} from '../quran';
+import {ayahId, getAyah, isAyah, WORD_COUNT, type AyahId} from '../quran';
 
 export const KHATMA_KINDS = ['tarawih', 'qiyam'] as const;
 
@@ -46,8 +39,7 @@ export type KhatmaKind = (typeof KHATMA_KINDS)[number];
 export type Khatma = z.infer<typeof khatmaSchema>;
 export type KhatmaUpdate = z.infer<typeof khatmaUpdateSchema>;
 
-/** Al-Fatiha opens every rak'ah, so a khatma's own text begins after it. */
-const BEGINNING = ayahId(2, 1);
+const BEGINNING = pastFatiha(0);
 
 function placeOf(id: AyahId): AyahRef {
   const {surah, number} = getAyah(id);
@@ -64,7 +56,7 @@ export function positionOf({nextSurah, nextAyah}: Khatma): AyahId {
 
 /** Where the imam is expected after al-Fatiha. */
 export function resumesAt(khatma: Khatma): AyahId {
-  return Math.max(BEGINNING, positionOf(khatma));
+  return pastFatiha(positionOf(khatma));
 }
 
 /** The share of the Quran that lies before an ayah, by words, since ayahs differ so in length. */
@@ -98,7 +90,7 @@ export function updateOf(
   return {
     kind: khatma.kind,
     from,
-    to: move ? placeOf(Math.max(BEGINNING, move.next % AYAH_COUNT)) : from,
+    to: move ? placeOf(pastFatiha(move.next)) : from,
     completed: move?.completed ?? false,
     jumpedTo: move && move.jumpedTo !== null ? placeOf(move.jumpedTo) : null,
     undone: false,

@@ -48,6 +48,8 @@ export class Records {
   private readonly leftLive = new Map<string, Session>();
   /** Gives null when the storage can't be listed, and the next use tries again. */
   private catalogue: Promise<Catalogue | null> | undefined;
+  /** Only these can be orphans: a running session's audio may come before its first save. */
+  private recordedAtLaunch: Promise<string[]> | undefined;
 
   constructor(documents: Documents, recordings: Recordings) {
     this.documents = documents;
@@ -197,9 +199,10 @@ export class Records {
   }
 
   private async audit(onNewest?: () => void): Promise<Catalogue> {
+    this.recordedAtLaunch ??= this.recordings.sessionIds().catch(() => []);
     const [keys, recorded] = await Promise.all([
       this.documents.keys(),
-      this.recordings.sessionIds().catch(() => []),
+      this.recordedAtLaunch,
     ]);
     const catalogue = new Catalogue(this.documents);
     await catalogue.load(keys, () => {

@@ -30,11 +30,9 @@ async function main(): Promise<void> {
     options: {
       built: {type: 'boolean'},
       port: {type: 'string'},
-      host: {type: 'string'},
     },
   });
   const where = {
-    host: values.host,
     port: Number(values.port ?? 5173),
     strictPort: values.port !== undefined,
   };

@@ -35,7 +35,7 @@ function RehearsalPage(): ReactElement {
         ref={frame}
         title="Masma"
         src="./app.html"
-        allow="microphone; autoplay"
+        allow="microphone; autoplay; screen-wake-lock"
         width={width}
         height={height}
         onLoad={() => setRehearsal(frame.current?.contentWindow?.rehearsal)}

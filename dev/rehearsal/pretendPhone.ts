@@ -56,6 +56,14 @@ export function createPretendPhone(
   document.addEventListener('visibilitychange', update);
   charging.subscribe(on => on && background.chargingJob?.());
 
+  let wakeLock: Promise<WakeLockSentinel | null> | null = null;
+  function keepAwake(awake: boolean): void {
+    store.setState({awake});
+    wakeLock?.then(lock => lock?.release());
+    // A browser that is saving its battery refuses.
+    wakeLock = awake ? navigator.wakeLock.request().catch(() => null) : null;
+  }
+
   const without = (id: string) =>
     store.getState().notifications.filter(({sessionId}) => sessionId !== id);
 
@@ -75,7 +83,7 @@ export function createPretendPhone(
         charging,
         foreground,
         memoryBytes: () => conditions.getState().memoryGb * 1024 ** 3,
-        keepAwake: awake => store.setState({awake}),
+        keepAwake,
         setOrientation: orientation => store.setState({orientation}),
         openSettings: async () => store.setState({settingsOpened: true}),
       },

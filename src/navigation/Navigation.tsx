@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, type ReactElement} from 'react';
+import {useEffect, useMemo, type ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import {useServices} from '../contexts';
@@ -24,7 +24,7 @@ import {ReciteScreen} from '../screens/ReciteScreen';
 import {RecordScreen} from '../screens/RecordScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {useTheme} from '../theme';
-import type {StackRoutes, TabRoutes} from './routes';
+import type {StackRoutes, StackScreenProps, TabRoutes} from './routes';
 import {TabBar} from './TabBar';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -35,7 +35,14 @@ const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 /** A brush of the sleeve must not swipe a session away. */
 const HANDS_OFF = {gestureEnabled: false};
 
-function Tabs(): ReactElement {
+function Tabs({navigation}: StackScreenProps<'Tabs'>): ReactElement {
+  const {notifier} = useServices();
+
+  useEffect(
+    () => notifier.onOpened(id => navigation.navigate('Certificate', {id})),
+    [notifier, navigation],
+  );
+
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Mushaf" component={MushafScreen} />

@@ -37,7 +37,12 @@ function Tab({name, selected, onPress}: TabProps): ReactElement {
       aria-selected={selected}
       onPress={onPress}
       style={[styles.tab, short && styles.shortTab]}>
-      <View style={[styles.pill, selected && styles.selectedPill]}>
+      <View
+        style={[
+          styles.pill,
+          short && styles.shortPill,
+          selected && styles.selectedPill,
+        ]}>
         <Icon
           name={ICONS[name][selected ? 1 : 0]}
           size={short ? 24 : 29}
@@ -96,7 +101,7 @@ const useStyles = themedStyles(({colors}) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.surface,
   },
-  tabs: {flexDirection: 'row', gap: 0, paddingHorizontal: 0},
+  tabs: {flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs},
   tab: {
     flex: 1,
     alignItems: 'center',
@@ -112,5 +117,6 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  shortPill: {paddingHorizontal: spacing.sm},
   selectedPill: {backgroundColor: colors.card},
 }));

@@ -11,6 +11,7 @@ import {
   Segmented,
   SwitchRow,
 } from '../components/common';
+import {UnsavedBanner} from '../components/Record/StorageBanner';
 import {ThemeChoice} from '../components/Settings/ThemeChoice';
 import {EngineSettings, SharingSettings} from '../components/Sharing';
 import {useServices} from '../contexts';
@@ -74,6 +75,7 @@ export function SettingsScreen({
   const {t} = useTranslation(['common', 'settings', 'about']);
   return (
     <ScrollScreen title={t('settings')}>
+      <UnsavedBanner />
       <Appearance />
       <SharingSettings />
       <EngineSettings />

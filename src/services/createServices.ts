@@ -14,7 +14,7 @@ import {createDocuments} from './storage';
 export type Services = ReturnType<typeof createServices>;
 
 function createServices(ports: Ports) {
-  const {device, files, player, backend, random} = ports;
+  const {device, files, player, notifier, backend, random} = ports;
   const documents = createDocuments(ports.storage);
   const settings = createSettings({documents, device});
   const i18n = createI18n(device.language);
@@ -56,6 +56,7 @@ function createServices(ports: Ports) {
   return {
     device,
     player,
+    notifier,
     documents,
     settings,
     i18n,
@@ -82,7 +83,8 @@ async function load(services: Services): Promise<Services> {
   ]);
   // The queue is read before a prayer that was cut short is recovered, which may join it.
   await sharing.load();
-  await prayer.load();
+  // Recovery reads the whole record, so the first screen does not wait for it.
+  prayer.recover();
   return services;
 }
 

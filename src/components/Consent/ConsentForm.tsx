@@ -4,7 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../contexts';
 import {NIGHT_SKY, spacing} from '../../theme';
-import {AppText, Button, Checkbox, Column, Icon, Tappable} from '../common';
+import {
+  AppText,
+  Button,
+  Checkbox,
+  Column,
+  Icon,
+  Tappable,
+  useIsShort,
+} from '../common';
 
 const POINTS = [
   ['onPhone', 'cellphone-check'],
@@ -17,9 +25,10 @@ export function ConsentForm(): ReactElement {
   const {t} = useTranslation(['settings', 'about']);
   const {consent} = useServices();
   const navigation = useNavigation();
+  const short = useIsShort();
   const [childAgreed, setChildAgreed] = useState(false);
   return (
-    <Column style={styles.form}>
+    <Column style={[styles.form, short && styles.shortForm]}>
       <AppText role="heading" variant="heading">
         {t('consent.title')}
       </AppText>
@@ -65,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.md,
   },
+  shortForm: {gap: 6},
   point: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -78,6 +88,6 @@ const styles = StyleSheet.create({
   policy: {
     alignSelf: 'center',
     justifyContent: 'center',
-    marginTop: -spacing.sm,
+    marginTop: -6,
   },
 });

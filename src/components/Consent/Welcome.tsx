@@ -12,6 +12,9 @@ import {LANGUAGE_NAMES, useLanguage} from '../../i18n';
 import {NIGHT_SKY, radii, spacing} from '../../theme';
 import {AppText, Column, Icon, Skyline, Tappable} from '../common';
 
+/** Only at this size does the name carry its sukun: smaller, the letter reads as a shin. */
+const WORDMARK = 'مَسْمَع';
+
 /** Nobody should have to consent in a language that they don't read. */
 function OtherLanguage(): ReactElement {
   const {settings} = useServices();
@@ -42,10 +45,17 @@ export function Welcome({style}: {style: StyleProp<ViewStyle>}): ReactElement {
           language="ar"
           allowFontScaling={false}
           style={styles.name}>
-          {t('appName', {lng: 'ar'})}
+          {WORDMARK}
         </AppText>
-        {language !== 'ar' && <AppText variant="title">{t('appName')}</AppText>}
-        <AppText variant="small" style={styles.tagline}>
+        {language !== 'ar' && (
+          <AppText variant="title" allowFontScaling={false}>
+            {t('appName')}
+          </AppText>
+        )}
+        <AppText
+          variant="small"
+          maxFontSizeMultiplier={1.2}
+          style={styles.tagline}>
           {t('tagline')}
         </AppText>
       </Column>

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {spacing, type Sky} from '../../theme';
+import {spacing, TOUCH_TARGET, type Sky} from '../../theme';
 import {AppText} from './AppText';
 import {Column} from './Column';
 import {BackButton, SettingsButton} from './NavigationButtons';
@@ -28,26 +28,11 @@ export function Hero({
 }: HeroProps & {sky: Sky}): ReactElement {
   const short = useIsShort();
   const {width} = useWindowDimensions();
-  const mosqueWidth = short ? 124 : Math.min(176, width * 0.42);
+  const mosqueWidth = short ? 128 : Math.min(168, width * 0.42);
+  // Upright, the mosque stands below the Settings button. On its side, beside it.
+  const clearance = short ? TOUCH_TARGET + spacing.xl : 0;
   const overlap = lead ? OVERLAP : 0;
-  const words = (
-    <View style={short ? styles.wordsInBar : styles.words}>
-      <AppText
-        role="heading"
-        variant={short ? 'title' : 'display'}
-        maxFontSizeMultiplier={1.4}
-        style={{color: sky.text}}>
-        {title}
-      </AppText>
-      {subtitle ? (
-        <AppText
-          variant="small"
-          style={{color: sky.softText, marginEnd: mosqueWidth - spacing.xl}}>
-          {subtitle}
-        </AppText>
-      ) : null}
-    </View>
-  );
+  const onSky = {color: sky.text, style: {backgroundColor: sky.glass}};
   return (
     <View style={styles.hero}>
       <View style={{paddingBottom: overlap}}>
@@ -55,25 +40,31 @@ export function Hero({
           sky={sky}
           mosqueWidth={mosqueWidth}
           ground={overlap}
-          clearance={short ? 64 : 0}
+          clearance={clearance}
         />
-        <Column style={styles.heading}>
+        <Column style={[styles.words, !short && styles.tall]}>
           <View style={styles.bar}>
-            {back && (
-              <BackButton
-                color={sky.text}
-                style={{backgroundColor: sky.glass}}
-              />
-            )}
-            {short ? words : <View style={styles.wordsInBar} />}
-            {!back && (
-              <SettingsButton
-                color={sky.text}
-                style={{backgroundColor: sky.glass}}
-              />
-            )}
+            {back && <BackButton {...onSky} />}
+            <AppText
+              role="heading"
+              variant={short || back ? 'title' : 'display'}
+              maxFontSizeMultiplier={1.4}
+              style={[styles.title, {color: sky.text}]}>
+              {title}
+            </AppText>
+            {!back && <SettingsButton {...onSky} />}
           </View>
-          {!short && words}
+          <AppText
+            variant="small"
+            style={[
+              styles.subtitle,
+              {
+                color: sky.softText,
+                marginEnd: mosqueWidth + clearance - spacing.xxl,
+              },
+            ]}>
+            {subtitle}
+          </AppText>
         </Column>
       </View>
       {lead ? <Column style={styles.lead}>{lead}</Column> : null}
@@ -83,9 +74,15 @@ export function Hero({
 
 const styles = StyleSheet.create({
   hero: {paddingBottom: spacing.lg},
-  heading: {gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.xl},
-  bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  words: {minHeight: 88, gap: spacing.xs, paddingHorizontal: spacing.xs},
-  wordsInBar: {flex: 1},
+  words: {
+    minHeight: 88,
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  tall: {minHeight: 156},
+  bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flex: 1, paddingStart: spacing.xs},
+  subtitle: {paddingStart: spacing.xs, paddingTop: 2},
   lead: {marginTop: -OVERLAP},
 });

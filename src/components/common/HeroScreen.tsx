@@ -14,7 +14,7 @@ interface HeroScreenProps<T> extends HeroProps {
   list?: {
     items: readonly T[];
     keyOf(item: T): string;
-    render(item: T): ReactNode;
+    render(item: T, index: number): ReactNode;
   };
   children?: ReactNode;
 }
@@ -37,8 +37,8 @@ export function HeroScreen<T>({
       <FlatList
         data={list?.items}
         keyExtractor={list?.keyOf}
-        renderItem={({item}) => (
-          <Column style={styles.item}>{list?.render(item)}</Column>
+        renderItem={({item, index}) => (
+          <Column style={styles.item}>{list?.render(item, index)}</Column>
         )}
         ListHeaderComponent={
           <>

@@ -15,7 +15,7 @@ const MINARET =
 const PALM =
   'M14 130c3-13 4-25 3-37-5 1-9 5-11 10 0-6 3-11 8-13-4-1-9 0-13 3 3-5 8-7 14-6-2-3-5-5-9-5 5-2 10 0 12 4 2-4 6-6 11-5-4 1-7 3-8 6 5-1 10 1 13 6-4-3-8-3-12-3 4 2 7 7 7 12-2-4-5-8-9-9 2 12 2 25 0 37z';
 const ARCH = 'M-3.5 0v-8c0-2.5 2-4 3.5-5.5 1.5 1.5 3.5 3 3.5 5.5v8z';
-const CRESCENT = 'M4-11a11.5 11.5 0 1 0 7 15A9.5 9.5 0 0 1 4-11z';
+const CRESCENT = 'M1-10A10 10 0 1 0 9 4.4 8.25 8.25 0 0 1 1-10z';
 
 /** A mosque and a palm under the moon or the sun. */
 export function Mosque({sky, width}: {sky: Sky; width: number}): ReactElement {
@@ -24,9 +24,9 @@ export function Mosque({sky, width}: {sky: Sky; width: number}): ReactElement {
       width={width}
       height={(width * HEIGHT) / WIDTH}
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-      <G transform="translate(74 24)" fill={sky.glow}>
-        <Circle r={24} opacity={0.04} />
-        <Circle r={17} opacity={0.07} />
+      <G transform="translate(77 21)" fill={sky.glow}>
+        <Circle r={21} opacity={0.04} />
+        <Circle r={15} opacity={0.07} />
         {sky.night ? <Path d={CRESCENT} /> : <Circle r={10} />}
       </G>
       <G fill={sky.nearDune}>

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
+  useWindowDimensions,
   View,
   type AccessibilityProps,
   type StyleProp,
@@ -39,9 +40,12 @@ export function Row({
   ...accessibility
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const roomForIcon = useWindowDimensions().fontScale < 1.5;
   const content = (
     <>
-      {icon || badge ? <Disc icon={icon} text={badge} tone={tone} /> : null}
+      {(icon && roomForIcon) || badge ? (
+        <Disc icon={icon} text={badge} tone={tone} />
+      ) : null}
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {detail ? (

@@ -44,6 +44,8 @@ export function ScrollScreen({
   children,
   ...bar
 }: ScrollScreenProps): ReactElement {
+  const bottom = useBottomInset();
+  const underHomeBar = footer ? 0 : bottom;
   return (
     <Screen>
       <Column style={styles.bar}>
@@ -52,7 +54,11 @@ export function ScrollScreen({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrolled}>
+        style={{marginBottom: -underHomeBar}}
+        contentContainerStyle={[
+          styles.scrolled,
+          {paddingBottom: underHomeBar},
+        ]}>
         <Column style={styles.content}>{children}</Column>
       </ScrollView>
       {footer ? <Column style={styles.footer}>{footer}</Column> : null}

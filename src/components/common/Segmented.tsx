@@ -21,6 +21,8 @@ export function Segmented<T extends string>({
   onChange,
 }: SegmentedProps<T>): ReactElement {
   const styles = useStyles();
+  // Nearly equal shares, with some room left over for a long label.
+  const minWidth = `${90 / options.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -31,7 +33,7 @@ export function Segmented<T extends string>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}>
+            style={[styles.segment, {minWidth}, chosen && styles.chosen]}>
             <AppText
               variant="label"
               ink="neutral"

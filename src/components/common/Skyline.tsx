@@ -8,6 +8,7 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
+import {useDirection} from '../../i18n';
 import type {Sky} from '../../theme';
 import {Column} from './Column';
 import {Mosque} from './Mosque';
@@ -41,6 +42,7 @@ export const Skyline = memo(function Drawing({
   clearance = 0,
 }: SkylineProps): ReactElement {
   const gradient = useId();
+  const mirrored = useDirection() === 'rtl';
   return (
     <View
       aria-hidden
@@ -73,7 +75,9 @@ export const Skyline = memo(function Drawing({
           <Path d={NEAR_DUNE} fill={sky.nearDune} />
         </Svg>
         <Column style={[styles.mosque, {paddingEnd: clearance}]}>
-          <Mosque sky={sky} width={mosqueWidth} />
+          <View style={mirrored && styles.mirrored}>
+            <Mosque sky={sky} width={mosqueWidth} />
+          </View>
         </Column>
       </View>
     </View>
@@ -86,4 +90,5 @@ const styles = StyleSheet.create({
   // One point lower than the sky, so that rounding leaves no seam above the ground.
   dunes: {position: 'absolute', bottom: -1},
   mosque: {alignItems: 'flex-end'},
+  mirrored: {transform: [{scaleX: -1}]},
 });

@@ -1,5 +1,5 @@
 export default {
-  appName: 'مَسْمَع',
+  appName: 'مَسمَع',
   tagline: 'المصحف الذي يسمعك',
   tabs: {Mushaf: 'المصحف', Prayer: 'الصلاة', Recite: 'التسميع', Record: 'سجلّي'},
   settings: 'الإعدادات',

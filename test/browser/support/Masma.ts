@@ -74,6 +74,11 @@ export class Masma {
 
   /** Installs and launches the app. Call it once; `relaunch` keeps what the app has stored. */
   async open(launch: Launch = {}) {
+    await this.install(launch);
+    await this.relaunch();
+  }
+
+  async install(launch: Launch) {
     await this.page.addInitScript(
       ({key, conditions, items}) => {
         if (
@@ -90,7 +95,6 @@ export class Masma {
         items: await storedItems(launch),
       },
     );
-    await this.relaunch();
   }
 
   /** Kills the app and opens it again. */
@@ -198,6 +202,13 @@ export class Masma {
       .analyze();
     return violations.flatMap(({id, nodes}) =>
       nodes.map(node => `${id}: ${node.html}`),
+    );
+  }
+
+  private setSpeed(times: number) {
+    return this.page.evaluate(
+      speed => window.rehearsal.stage.store.setState({speed}),
+      times,
     );
   }
 }

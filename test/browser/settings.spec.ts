@@ -1,0 +1,115 @@
+import {expect, test, type Masma} from './support';
+
+const choose = (app: Masma, name: string) =>
+  app.page.getByRole('radio', {name}).click();
+
+/** Controls that are too small for a thumb, and anything that runs off the screen's side. */
+function misfits(app: Masma) {
+  return app.page
+    .locator(
+      '[role=button], [role=radio], [role=switch], [role=checkbox], [role=heading]',
+    )
+    .filter({visible: true})
+    .evaluateAll(elements =>
+      elements
+        .filter(element => {
+          const {left, right, width, height} = element.getBoundingClientRect();
+          return (
+            left < 0 ||
+            right > innerWidth ||
+            (element.role !== 'heading' && Math.min(width, height) < 44)
+          );
+        })
+        .map(element => element.ariaLabel ?? element.textContent),
+    );
+}
+
+test('settings take effect at once and outlast a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.press('Settings');
+  await choose(app, 'Dark');
+  await choose(app, 'Portrait');
+  await page.getByRole('switch', {name: 'English translation'}).click();
+  await choose(app, 'العربية');
+
+  await expect(page.getByRole('heading', {name: 'الإعدادات'})).toHaveCSS(
+    'color',
+    'rgb(233, 230, 220)',
+  );
+  const back = await page.getByRole('button', {name: 'رجوع'}).boundingBox();
+  expect(back!.x).toBeGreaterThan(300);
+
+  await app.relaunch();
+  await app.press('الإعدادات');
+  await expect(page.getByRole('radio', {checked: true})).toContainText([
+    'داكن',
+    'العربية',
+    'عمودي',
+  ]);
+  await expect(page.getByRole('switch').first()).not.toBeChecked();
+  expect(await app.system()).toMatchObject({orientation: 'portrait'});
+});
+
+test('Settings opens from every tab', async ({app, page}) => {
+  await app.open();
+  for (const tab of ['Mushaf', 'Prayer', 'Recite', 'Record'] as const) {
+    await app.tab(tab);
+    await app.press('Settings');
+    await expect(page.getByRole('heading', {name: 'Appearance'})).toBeVisible();
+    await app.press('Back');
+  }
+});
+
+test('a screen that crashes offers to go on, and nothing is lost', async ({
+  app,
+  page,
+}) => {
+  await app.open({theme: 'light'});
+  const before = await app.stored();
+  const mend = await page.evaluateHandle(() => {
+    const {getHours} = Date.prototype;
+    Object.assign(Date.prototype, {getHours: null});
+    return () => Object.assign(Date.prototype, {getHours}) && undefined;
+  });
+
+  await app.tab('Prayer');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await mend.evaluate(run => run());
+  await app.press('Go on');
+
+  await app.tab('Prayer');
+  await expect(
+    page.getByRole('heading', {name: 'Prayer', exact: true}),
+  ).toBeVisible();
+  expect(await app.stored()).toMatchObject(before);
+});
+
+test.describe('on a small phone set to Arabic', () => {
+  test.use({locale: 'ar-EG', viewport: {width: 320, height: 568}});
+
+  test('Consent, the policy, Settings and About are accessible and fit', async ({
+    app,
+    page,
+  }) => {
+    async function check(heading: string) {
+      await expect(page.getByRole('heading', {name: heading})).toBeVisible();
+      expect(await app.accessibilityFaults(), heading).toEqual([]);
+      expect(await misfits(app), heading).toEqual([]);
+    }
+
+    await app.open({consent: 'unasked'});
+    await check('هل تساعده ليسمع أفضل؟');
+    await app.press('English');
+    await app.press('Privacy policy');
+    await check('Stopping and deleting');
+    await app.press('Back');
+    await app.press('No, thanks');
+    await app.press('Settings');
+    await check('Appearance');
+    await app.press(/About Masma/);
+    await check('CC BY-NC-SA 4.0');
+  });
+});

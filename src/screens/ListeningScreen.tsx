@@ -1,5 +1,6 @@
-import {useEffect, useRef, type ReactElement} from 'react';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {usePreventRemove} from '@react-navigation/native';
+import {useRef, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {LoadingState, Screen} from '../components/common';
 import {useSize} from '../components/MushafPage/useSize';
@@ -23,14 +24,12 @@ export function ListeningScreen({
   );
   const guarded = live !== null && (live.hasListened || !troubled);
 
-  useEffect(() => {
-    // Android's Back is as easily brushed as any button.
-    const back = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => guarded && navigation.isFocused(),
-    );
-    return () => back.remove();
-  }, [guarded, navigation]);
+  // Android's Back is as easily brushed as any button.
+  usePreventRemove(guarded, ({data: {action}}) => {
+    if (stopping.current || action.type !== 'GO_BACK') {
+      navigation.dispatch(action);
+    }
+  });
 
   async function stop(): Promise<void> {
     if (stopping.current) {

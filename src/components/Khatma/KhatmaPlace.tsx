@@ -1,15 +1,19 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../i18n';
 import type {AyahId} from '../../model/quran';
 import {progressAt} from '../../model/records/khatma';
 import {spacing} from '../../theme';
 import {AppText, Ring} from '../common';
 
+const NARROW_PHONE = 380;
+
 interface KhatmaPlaceProps {
   caption: string;
   ayah: AyahId;
+  /** Shows a full ring, though the ayah is the next khatma's. */
+  completed?: boolean;
   note?: string;
   trailing?: ReactNode;
 }
@@ -18,33 +22,41 @@ interface KhatmaPlaceProps {
 export function KhatmaPlace({
   caption,
   ayah,
+  completed,
   note,
   trailing,
 }: KhatmaPlaceProps): ReactElement {
   const {t} = useTranslation('prayer');
   const format = useFormat();
-  const progress = progressAt(ayah);
+  const narrow = useWindowDimensions().width < NARROW_PHONE;
+  const progress = completed ? 1 : progressAt(ayah);
   return (
-    <View style={styles.place}>
-      <Ring
-        size={76}
-        progress={progress}
-        figure={format.percent(Math.floor(progress * 100))}
-        label={t('khatma.progress')}
-      />
-      <View accessible style={styles.words}>
-        <AppText variant="small" ink="muted">
-          {caption}
-        </AppText>
-        <AppText variant="heading">{format.ayah(ayah)}</AppText>
-        <AppText variant="small" ink="muted">
-          {format.place(ayah)}
-        </AppText>
-        {note ? (
-          <AppText variant="label" ink="good">
-            {note}
+    <View style={styles.lines}>
+      <View style={styles.place}>
+        <Ring
+          size={narrow ? 56 : 76}
+          progress={progress}
+          figure={format.percent(Math.floor(progress * 100))}
+          label={t('khatma.progress')}
+        />
+        <View accessible style={styles.words}>
+          <AppText variant="small" ink="muted">
+            {caption}
           </AppText>
-        ) : null}
+          <AppText
+            variant={narrow ? 'strong' : 'heading'}
+            maxFontSizeMultiplier={1.5}>
+            {format.ayah(ayah)}
+          </AppText>
+          <AppText variant="small" ink="muted">
+            {format.place(ayah)}
+          </AppText>
+          {note ? (
+            <AppText variant="label" ink="good">
+              {note}
+            </AppText>
+          ) : null}
+        </View>
       </View>
       {trailing}
     </View>
@@ -52,11 +64,22 @@ export function KhatmaPlace({
 }
 
 const styles = StyleSheet.create({
+  // With large text, what trails moves to a line of its own.
+  lines: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   place: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  words: {flex: 1},
+  words: {flexShrink: 1},
 });

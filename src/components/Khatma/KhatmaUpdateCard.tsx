@@ -53,6 +53,7 @@ export function KhatmaUpdateCard({
       <KhatmaPlace
         caption={t(`khatma.${captionOf(update, latest)}`)}
         ayah={ayahAt(undone ? from : to)}
+        completed={completed && !undone}
         trailing={
           latest && (
             <Button

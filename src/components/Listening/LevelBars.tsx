@@ -7,6 +7,8 @@ import {radii, useTheme, type Ink} from '../../theme';
 /** Each bar's share of the height at full level. */
 const SHAPE = [0.35, 0.7, 0.5, 1, 0.6, 0.85, 0.4];
 
+const AT_REST = 0.25;
+
 /** It moves in steps and isn't animated: two hours at 60 frames a second would drain the battery. */
 const STEPS = 10;
 
@@ -33,7 +35,9 @@ export function LevelBars({
             {
               width,
               backgroundColor,
-              height: width + (height - width) * share * Math.max(0.15, level),
+              height:
+                width +
+                (height - width) * share * (AT_REST + (1 - AT_REST) * level),
             },
           ]}
         />

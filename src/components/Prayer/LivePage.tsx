@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 import type {LivePrayer} from '../../services/prayer';
 import {spacing, themedStyles} from '../../theme';
-import {Column} from '../common';
+import {Column, useIsShort} from '../common';
 import {ListeningBanner} from '../Listening';
 import {FollowingPage} from '../MushafPage';
 import {Waiting} from './Waiting';
@@ -13,12 +13,13 @@ const UPCOMING = [1];
 
 export function LivePage({live}: {live: LivePrayer}): ReactElement {
   const styles = useStyles();
+  const short = useIsShort();
   const {page, current, next, awaited, shared} = useStore(live.view);
   if (page === null) {
     return <Waiting shared={shared} />;
   }
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, short && styles.scrolling]}>
       <FollowingPage
         page={page}
         marks={live.marks}
@@ -34,8 +35,13 @@ export function LivePage({live}: {live: LivePrayer}): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({shadows}) => ({
+const useStyles = themedStyles(({colors, shadows}) => ({
   page: {flex: 1},
-  over: {position: 'absolute', top: spacing.sm},
+  scrolling: {
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  over: {position: 'absolute', top: spacing.xs, paddingHorizontal: spacing.sm},
   banner: {boxShadow: shadows.raised},
 }));

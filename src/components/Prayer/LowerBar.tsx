@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useServices} from '../../contexts';
 import type {LivePrayer} from '../../services/prayer';
-import {spacing, themedStyles, useTheme} from '../../theme';
+import {radii, spacing, themedStyles, useTheme} from '../../theme';
 import {Button, Chip} from '../common';
 import {SoundLevel} from '../Listening';
 import {HoldToStop, STOP_SIZE} from './HoldToStop';
@@ -54,7 +54,7 @@ export function LowerBar({
             testID={prompting ? 'prompt' : 'shared'}
             words={words}
             size={room.promptSize}
-            width={room.width - STOP_SIZE - spacing.md - 2 * spacing.xs}
+            width={room.width - STOP_SIZE - spacing.md - 3 * spacing.xs}
             color={prompting ? page.ink : page.green}
           />
         </View>
@@ -97,11 +97,12 @@ const useStyles = themedStyles(({page}) => ({
   level: {flex: 1, paddingStart: spacing.xs},
   words: {
     position: 'absolute',
-    start: 0,
-    end: 0,
+    start: spacing.xs,
+    end: spacing.xs,
     bottom: 0,
     justifyContent: 'center',
     paddingStart: spacing.xs,
+    borderRadius: radii.card,
     backgroundColor: page.ornamentWash,
   },
 }));

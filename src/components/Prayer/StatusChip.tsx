@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -15,12 +15,8 @@ const LOOKS: Record<PrayerStatus | 'off', [Tone, IconName]> = {
   off: ['neutral', 'microphone-off'],
 };
 
-/** Read from a metre and a half by its colour and its large icon. Only Off-track fills the whole chip. */
-export const StatusChip = memo(function Status({
-  status,
-}: {
-  status: PrayerStatus;
-}): ReactElement {
+/** Read from a metre and a half by its colour and its large icon. It is pale until the place is known. */
+export function StatusChip({status}: {status: PrayerStatus}): ReactElement {
   const {t} = useTranslation('prayer');
   const {colors, washes} = useTheme();
   const deaf = useStore(
@@ -29,38 +25,28 @@ export const StatusChip = memo(function Status({
   );
   const shown = deaf ? 'off' : status;
   const [tone, icon] = LOOKS[shown];
-  const [ground, color] =
-    shown === 'offTrack'
-      ? [colors[tone], colors.surface]
-      : [washes[tone], colors[tone]];
+  const [backgroundColor, color] =
+    deaf || status === 'searching'
+      ? [washes[tone], colors[tone]]
+      : [colors[tone], colors.surface];
   return (
-    <View
-      accessible
-      role="status"
-      style={[styles.chip, {backgroundColor: ground}]}>
-      <View style={[styles.lamp, {backgroundColor: colors[tone]}]}>
-        <Icon name={icon} size={26} color={colors.surface} />
-      </View>
+    <View accessible role="status" style={[styles.chip, {backgroundColor}]}>
+      <Icon name={icon} size={28} color={color} />
       <AppText variant="label" maxFontSizeMultiplier={1.2} style={{color}}>
         {t(`status.${shown}`)}
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chip: {
+    height: 40,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingEnd: spacing.md,
-    borderRadius: radii.pill,
-  },
-  lamp: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.md + 2,
     borderRadius: radii.pill,
   },
 });

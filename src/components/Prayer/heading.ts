@@ -50,11 +50,12 @@ export function headingOf(
   }
   const title = format.ayah(ayah);
   if (wentTo !== null) {
-    return {
-      title,
-      line: t('live.wentTo', {ayah: format.ayah(wentTo)}),
-      ink: 'bad',
-    };
+    const {surah, number} = getAyah(wentTo);
+    const line =
+      surah === getAyah(ayah).surah
+        ? t('live.wentOn', {ayah: number})
+        : t('live.wentTo', {ayah: format.ayah(wentTo)});
+    return {title, line, ink: 'bad'};
   }
   if (shared.length > 0) {
     return {title, line: t('live.shared'), ink: 'warn'};

@@ -1,23 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {wordText} from '../../model/quran';
-import {latestMistakes, type Entry} from '../../model/records/entry';
+import {useFormat} from '../../i18n';
+import {rankMistakes} from '../../model/memorisation/mistakes';
+import {ayahOfWord, wordText} from '../../model/quran';
+import type {Entry} from '../../model/records/entry';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
 import {AppText, Icon, LeadCard, Tappable, useIsShort} from '../common';
 import {QuranText} from '../MushafPage';
 
 const SAMPLE_WORDS = 3;
 
-/** The way to "Go over your mistakes", with the latest of them as a sample. */
+/** The way to "Go over your mistakes", with the words that will lead it. */
 export function MistakesCard({entries}: {entries: Entry[]}): ReactElement {
   const {t} = useTranslation('record');
   const styles = useStyles();
   const {colors} = useTheme();
   const short = useIsShort();
   const navigation = useNavigation();
-  const words = latestMistakes(entries, SAMPLE_WORDS);
+  const format = useFormat();
+  const words = useMemo(
+    () =>
+      rankMistakes(entries.filter(entry => entry.kind === 'recitation')).slice(
+        0,
+        SAMPLE_WORDS,
+      ),
+    [entries],
+  );
   const any = words.length > 0;
 
   const heading = (
@@ -51,9 +61,12 @@ export function MistakesCard({entries}: {entries: Entry[]}): ReactElement {
         {heading}
         {!short && (
           <View style={styles.words}>
-            {words.map(word => (
+            {words.map(({word}) => (
               <View key={word} style={styles.word}>
                 <QuranText size={21}>{wordText(word)}</QuranText>
+                <AppText variant="caption" ink="muted" centred>
+                  {format.ayah(ayahOfWord(word))}
+                </AppText>
               </View>
             ))}
           </View>
@@ -76,7 +89,8 @@ const useStyles = themedStyles(({colors}) => ({
   words: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   word: {
     flexGrow: 1,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.sm,
     borderRadius: radii.row,
     backgroundColor: colors.surface,
   },

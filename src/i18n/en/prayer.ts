@@ -56,8 +56,9 @@ export default {
     title: 'Prayer',
     rakah: 'Rak’ah {{rakah}}',
     place: 'Rak’ah {{rakah}} · juz {{juz}} · page {{page}}',
-    wentTo: 'He went on at {{ayah}}',
-    passedOver: 'He passed over {{passage}}',
+    wentOn: 'He went on at ayah {{ayah}}',
+    wentTo: 'He went to {{ayah}}',
+    passedOver: 'Passed over {{passage}}',
     shared: 'Heard in several places',
     sharedHelp:
       'These words stand in several places. His next ones will settle which.',
@@ -105,8 +106,8 @@ export default {
   summary: {
     title: 'Prayer summary',
     figures: {rakahs: 'Rak’ahs', ayahs: 'Ayahs', slips: 'Slips'},
-    fatihaComplete: 'Al-Fatiha complete',
-    fatihaPartial: 'Al-Fatiha not heard in full',
+    fatihaComplete: 'Al-Fatihah complete',
+    fatihaPartial: 'Al-Fatihah not heard in full',
     joinedLate: 'Joined late',
     silent: 'Recited silently',
     skipped: 'Skipped {{passage}}',

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {mistakenWords} from '../memorisation/mistakes';
 import type {RecitationSession} from '../memorisation/session';
 import {segmentSchema} from '../prayer/rakah';
-import {WORD_COUNT, type WordId} from '../quran';
+import {WORD_COUNT} from '../quran';
 import {mainPassage} from './passages';
 import {isPassage, type PrayerSession} from './prayerSession';
 
@@ -75,8 +75,7 @@ export function newestFirst(a: Entry, b: Entry): number {
   return a.startedAt < b.startedAt ? 1 : a.startedAt > b.startedAt ? -1 : 0;
 }
 
-// These two stop as soon as they have enough, so a long record costs no more than a short one.
-
+/** Stops as soon as it has enough, so a long record costs no more than a short one. */
 export function latestPrayers(entries: Entry[], count: number): Entry[] {
   const prayers: Entry[] = [];
   for (const entry of entries) {
@@ -85,16 +84,4 @@ export function latestPrayers(entries: Entry[], count: number): Entry[] {
     }
   }
   return prayers;
-}
-
-export function latestMistakes(entries: Entry[], count: number): WordId[] {
-  const words = new Set<WordId>();
-  for (const entry of entries) {
-    for (const word of entry.kind === 'recitation' ? entry.mistakes : []) {
-      if (words.add(word).size === count) {
-        return [...words];
-      }
-    }
-  }
-  return [...words];
 }

@@ -47,7 +47,7 @@ export async function openWatched(
   });
 
   const watch = setInterval(() => {
-    if (++muteTicks === MUTE_TICKS) {
+    if (++muteTicks >= MUTE_TICKS) {
       listener.onTrouble('mute');
     }
   }, TICK_MS);

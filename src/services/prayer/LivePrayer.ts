@@ -69,7 +69,8 @@ export class LivePrayer {
   }
 
   private async finish(): Promise<PrayerSession | null> {
-    await this.run.stop();
+    // Whatever goes wrong with the last frames, the night is still saved.
+    await this.run.stop().catch(() => {});
     await this.recorder?.close();
     if (!this.listened) {
       await this.deps.records.delete('prayer', this.id);

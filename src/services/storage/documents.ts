@@ -86,6 +86,9 @@ export function createDocuments(storage: Storage): Documents {
       text => (text === null ? {value: null} : decode(format, text)),
       () => ({fault: 'failed'}),
     );
+    if (queue.waiting(key)) {
+      return read(key, format);
+    }
     report(key, 'fault' in decoded ? decoded.fault : undefined);
     return 'fault' in decoded ? null : decoded.value;
   }

@@ -14,6 +14,8 @@ import {
 } from './support/nativeAudio';
 import {BUNDLE} from './support/nativeFiles';
 
+jest.mock('react-native-worklets', () => ({createWorkletRuntime() {}}));
+
 function setUp() {
   const session = createAudioSession();
   return {

@@ -27,6 +27,7 @@ export const phone = {
 export const natives = {
   AudioAPIModule,
   ReactNativeFs,
+  Onnxruntime: {},
   QuickBase64: {
     base64FromArrayBuffer: (bytes: ArrayBuffer) =>
       Buffer.from(new Uint8Array(bytes)).toString('base64'),
@@ -75,6 +76,18 @@ export const natives = {
   },
 };
 Object.assign(NativeModules, natives);
+
+/** The native runtime rejects with a bare string. */
+export const loadModel = jest.fn((_path: string) =>
+  Promise.reject('Not a model'),
+);
+Object.assign(globalThis, {
+  OrtApi: {
+    listSupportedBackends: () => [{name: 'cpu'}],
+    initOrtOnce() {},
+    createInferenceSession: () => ({loadModel}),
+  },
+});
 
 const headlessTasks = new Map<string, any>();
 jest

@@ -35,20 +35,18 @@ test('a scripted prayer is followed on a computer without a microphone', async (
   await page.mouse.down();
 
   await expect(phone.getByRole('listitem')).toHaveText([
-    /Al-Mulk 1–4.*3/,
+    /Al-Mulk 1–4.*Skipped Al-Mulk 3/s,
     /Al-Mulk 5–7/,
   ]);
 });
 
 test("a file that isn't audio is named", async ({app, page}) => {
   await rehearse(app);
-  await page
-    .getByLabel('Recordings from disk')
-    .setInputFiles({
-      name: '<b>notes.mp3',
-      mimeType: 'audio/mpeg',
-      buffer: Buffer.from('Not audio'),
-    });
+  await page.getByLabel('Recordings from disk').setInputFiles({
+    name: '<b>notes.mp3',
+    mimeType: 'audio/mpeg',
+    buffer: Buffer.from('Not audio'),
+  });
   await expect(page.getByRole('alert')).toContainText(
     "<b>notes.mp3 isn't audio",
   );

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useLanguage} from '../../i18n';
 import {radii, useTheme, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -19,6 +20,8 @@ export function Disc({
   size = 40,
 }: DiscProps): ReactElement {
   const {colors, washes} = useTheme();
+  // Arabic digits are drawn much smaller than Latin ones of the same size.
+  const variant = useLanguage() === 'ar' ? 'strong' : 'label';
   const backgroundColor = tone === 'good' ? colors.card : washes[tone];
   return (
     <View
@@ -26,7 +29,7 @@ export function Disc({
       {icon ? (
         <Icon name={icon} ink={tone} size={size * 0.55} />
       ) : (
-        <AppText variant="label" ink={tone}>
+        <AppText variant={variant} ink={tone}>
           {text}
         </AppText>
       )}

@@ -2,7 +2,6 @@ import type {ReactElement, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   StyleSheet,
   View,
   type StyleProp,
@@ -43,11 +42,9 @@ export function Overlay({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          android_disableSound
-          tabIndex={-1}
-          onPress={onClose}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           style={StyleSheet.absoluteFill}
         />
         <Direction
@@ -75,6 +72,8 @@ const useStyles = themedStyles(({colors, shadows}) => ({
     maxWidth: 440,
     maxHeight: '100%',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radii.card,
     backgroundColor: colors.ground,
     boxShadow: shadows.raised,

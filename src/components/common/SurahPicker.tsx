@@ -1,6 +1,11 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {useFormat} from '../../i18n';
 import {searchSurahs} from '../../model/search';
 import {spacing} from '../../theme';
@@ -17,15 +22,21 @@ interface Choice {
   onChange(surah: number): void;
 }
 
+/** Not a FlatList: in the browser, one that is opened from a `HeroScreen` wouldn't scroll. */
 function SurahList({value, onChange}: Choice): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const list = useRef<ScrollView>(null);
   const [query, setQuery] = useState('');
   const surahs = useMemo(() => searchSurahs(query), [query]);
-  // Rows of one known height let the list open at the chosen surah.
-  const height = 24 + 52 * Math.min(2, useWindowDimensions().fontScale);
-  const length = height + spacing.sm;
   const searching = query.trim() !== '';
+
+  function scrollToChosen({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    list.current?.scrollTo({
+      y: Math.max(0, layout.y - layout.height),
+      animated: false,
+    });
+  }
 
   return (
     <>
@@ -37,33 +48,36 @@ function SurahList({value, onChange}: Choice): ReactElement {
           onSubmit={() => searching && surahs[0] && onChange(surahs[0].number)}
         />
       </View>
-      <FlatList
+      <ScrollView
         key={searching ? 'matches' : 'all'}
-        data={surahs}
-        keyExtractor={surah => surah.nameEn}
-        getItemLayout={(_, index) => ({length, index, offset: length * index})}
-        initialScrollIndex={searching ? 0 : Math.max(0, value - 2)}
+        ref={list}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
+        contentContainerStyle={styles.rows}>
+        {surahs.map(({number, ayahCount}) => (
+          <View
+            key={number}
+            onLayout={
+              number === value && !searching ? scrollToChosen : undefined
+            }>
+            <Row
+              badge={format.number(number)}
+              title={format.surah(number)}
+              detail={t('ayahs', {count: ayahCount})}
+              trailing={
+                number === value && <Icon name="check-circle" ink="good" />
+              }
+              onPress={() => onChange(number)}
+            />
+          </View>
+        ))}
+        {surahs.length === 0 && (
           <EmptyState
             icon="magnify"
             title={t('noMatch')}
             message={t('surahPicker.noMatchHelp')}
           />
-        }
-        renderItem={({item: {number, ayahCount}}) => (
-          <Row
-            badge={format.number(number)}
-            title={format.surah(number)}
-            detail={t('ayahs', {count: ayahCount})}
-            trailing={
-              number === value && <Icon name="check-circle" ink="good" />
-            }
-            onPress={() => onChange(number)}
-            style={[styles.row, {minHeight: height}]}
-          />
         )}
-      />
+      </ScrollView>
     </>
   );
 }
@@ -102,5 +116,9 @@ export function SurahPicker({
 const styles = StyleSheet.create({
   panel: {flex: 1, maxHeight: 720, paddingTop: spacing.xs},
   search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
-  row: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
+  rows: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
 });

@@ -1,6 +1,7 @@
 import {WASL, type Letter} from './letters';
 
 const THROAT_LETTERS = 'ءهعحغخ';
+export const MERGING_LETTERS = 'يرملون';
 
 /**
  * What is heard of a noon without a vowel, or of a tanween, before `next`.
@@ -20,5 +21,5 @@ export function noonBefore(next: Letter | undefined): string {
   if (next.base === 'ب') {
     return 'م';
   }
-  return 'يرملون'.includes(next.base) ? next.base : 'N';
+  return MERGING_LETTERS.includes(next.base) ? next.base : 'N';
 }

@@ -8,6 +8,7 @@ import {
 } from '../quran';
 import {formsOfText, type Form} from './form';
 import {lettersOf} from './letters';
+import {MERGING_LETTERS} from './noon';
 import {areOpeningLetters} from './openingLetters';
 import {PHRASE_TEXTS} from './phrases';
 import {VARIANTS} from './variants';
@@ -44,4 +45,22 @@ export function formsOf(word: WordId): readonly Form[] {
 export function spokenWordCount(word: WordId): number {
   const letters = lettersOf(wordText(word));
   return areOpeningLetters(letters) ? letters.length : 1;
+}
+
+/** A word's last noon, tanween or meem, and the letter into which it merges. */
+export interface Merger {
+  letter: 'ن' | 'م';
+  into: string;
+}
+
+/** What merges when the word is joined to the next. Its sounds no longer show it. */
+export function mergerAfter(word: WordId): Merger | null {
+  const letters = lettersOf(wordText(word));
+  const [{base: into}] = lettersOf(textAfter(word), 1);
+  const {base, vowel, sukun} = letters[letters.length - 1];
+  const bare = vowel || sukun || areOpeningLetters(letters) ? null : base;
+  if (bare === 'ن' || letters.some(letter => letter.tanween)) {
+    return MERGING_LETTERS.includes(into) ? {letter: 'ن', into} : null;
+  }
+  return bare === 'م' && into === 'م' ? {letter: 'م', into} : null;
 }

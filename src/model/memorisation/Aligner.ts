@@ -1,0 +1,181 @@
+import {framesIn} from '../audio/frame';
+import {Beam, type Visit} from '../following/Beam';
+import {History} from '../following/History';
+import {Locator, worthOf} from '../following/Locator';
+import type {HeardSound} from '../following/SoundPicker';
+import type {Trail} from '../following/Trail';
+import {surahAround} from '../following/places';
+import {BLANK} from '../pronunciation';
+import type {WordId} from '../quran';
+import type {WordRange} from './range';
+import {
+  RecitationGraph,
+  kindOf,
+  nodeOf,
+  wordOf,
+  type NodeKind,
+} from './RecitationGraph';
+import type {Stretch} from './Tape';
+
+/** One thing that was said, from its first sound to its last. */
+export interface Step extends Stretch {
+  kind: NodeKind;
+  /** The word itself, or the one that was due. */
+  word: WordId;
+  /** The next word that was said, if one has been. */
+  next: WordId | null;
+  /** The share of its sounds that has been said. */
+  progress: number;
+  /** Above 0, the word fits its sounds better than any speech would. */
+  gain: number;
+  /** Nothing has followed it yet, so it may go on, and will be given again. */
+  open: boolean;
+}
+
+const T = (globalThis as any).JT ?? {};
+const BEAM_WIDTH = T.width ?? 18;
+/** A step is settled once this many sounds have followed it. */
+const LAG = T.lag ?? 14;
+/** The whole Quran is searched while the last few sounds fit this badly. */
+const MISFIT = {sounds: 12, gain: 12};
+const LEAN = T.lean ?? 1.5;
+const BREATH = framesIn(0.4);
+const JUMP = {cost: T.jump ?? 22, lead: 4, words: 3};
+
+/** A student is most likely saying the text, so the less sure a sound is, the more that counts. */
+function leaningToText(sound: HeardSound): HeardSound {
+  const bonus = LEAN * (1 - sound.certainty) + (T.flat ?? 0);
+  const gains = sound.gains.map(gain => Math.max(gain, T.floor ?? -9) + bonus);
+  gains[BLANK] = Math.max(sound.gains[BLANK], T.floor ?? -9);
+  return {...sound, gains};
+}
+
+/** Lines a recitation up with the text, wherever the student goes. */
+export class Aligner {
+  private readonly history = new History();
+  private readonly graph: RecitationGraph;
+  private readonly range: WordRange;
+  private readonly given = new WeakSet<Visit>();
+  private locator: Locator | null = null;
+  private beam: Beam;
+  private lastFrame = -Infinity;
+
+  constructor(range: WordRange) {
+    this.range = range;
+    this.graph = new RecitationGraph(range);
+    this.beam = new Beam(this.graph, BEAM_WIDTH, {
+      arcs: this.graph.arcsFrom(nodeOf(range.first, 'phrase')),
+    });
+  }
+
+  /**
+   * Gives the steps that have become settled. When a later sound overturns
+   * them, the steps that replace them follow, over the same frames.
+   */
+  hear(heard: HeardSound, awaited: WordId): Step[] {
+    const {history} = this;
+    const sound = leaningToText(heard);
+    this.graph.expect(awaited, sound.frame - this.lastFrame >= BREATH);
+    this.lastFrame = sound.certainty > 0.7 ? sound.frame : this.lastFrame;
+    history.add(sound);
+    history.setScoreBefore(history.count, this.beam.hear(sound).score);
+    const trail = this.betterPlace();
+    const steps = this.settle(trail?.from ?? history.count - LAG);
+    if (trail) {
+      this.follow(trail);
+    }
+    return steps;
+  }
+
+  /** Gives every step so far, as at a pause. */
+  flush(): Step[] {
+    return this.settle(Infinity);
+  }
+
+  /** The steps that may still change. */
+  unsettled(): Step[] {
+    return this.stepsOf(this.freshVisits());
+  }
+
+  private settle(until: number): Step[] {
+    const visits = this.freshVisits();
+    const settled = visits.filter(({to}) => to <= until);
+    for (const visit of settled) {
+      this.given.add(visit);
+      visit.previous = null;
+    }
+    return settled.length > 0
+      ? this.stepsOf(visits).slice(0, settled.length)
+      : [];
+  }
+
+  private freshVisits(): Visit[] {
+    const visits: Visit[] = [];
+    let visit = this.beam.leader;
+    for (; visit && !this.given.has(visit); visit = visit.previous) {
+      visits.unshift(visit);
+    }
+    return visits;
+  }
+
+  private stepsOf(visits: Visit[]): Step[] {
+    return visits.map(({node, from, to, progress, gain}, i) => {
+      const next = visits.find((v, k) => k > i && kindOf(v.node) === 'word');
+      return {
+        kind: kindOf(node),
+        word: wordOf(node),
+        from: this.history.at(from).frame,
+        to: this.history.at(to - 1).frame + 1,
+        next: next ? wordOf(next.node) : null,
+        progress,
+        gain,
+        open: to === this.history.count,
+      };
+    });
+  }
+
+  /** A place beyond the graph's reach that explains the latest sounds far better. */
+  private betterPlace(): Trail | null {
+    const searching = this.fitsBadly();
+    if (searching) {
+      this.locator ??= new Locator(this.history, ({word}) =>
+        word >= this.range.first && word <= this.range.last
+          ? JUMP.cost - JUMP.lead
+          : JUMP.cost,
+      );
+    }
+    this.locator?.hear(searching);
+    const [best, second] = this.locator?.candidates ?? [];
+    const isSure =
+      best &&
+      best.trail.fall <= 1 &&
+      worthOf(best) > this.beam.leader!.score &&
+      (!second || worthOf(best) - worthOf(second) >= JUMP.lead) &&
+      best.trail.word - best.trail.firstWord + 1 >= JUMP.words;
+    return isSure ? best.trail : null;
+  }
+
+  private fitsBadly(): boolean {
+    const {history} = this;
+    const from = Math.max(0, history.count - MISFIT.sounds);
+    const gain = history.scoreBefore(history.count) - history.scoreBefore(from);
+    return history.fullGain(from, history.count) - gain > MISFIT.gain;
+  }
+
+  private follow({firstWord, word, from, score, gain}: Trail): void {
+    const {history} = this;
+    const first = Math.max(firstWord, surahAround(word).first);
+    this.beam = new Beam(this.graph, BEAM_WIDTH, {
+      arcs: [
+        {to: nodeOf(first), cost: 0},
+        {to: nodeOf(first + 1, 'aside'), cost: 0},
+      ],
+      at: from,
+      score: score - gain,
+    });
+    for (let at = from; at < history.count; at++) {
+      history.setScoreBefore(at + 1, this.beam.hear(history.at(at)).score);
+    }
+    this.locator?.clear();
+  }
+}

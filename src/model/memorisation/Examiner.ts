@@ -1,0 +1,72 @@
+import {framesIn, type Frame} from '../audio/frame';
+import type {WordId} from '../quran';
+import {Aligner, type Step} from './Aligner';
+import {Judge} from './Judge';
+import {Marker} from './Marker';
+import {Marksheet} from './Marksheet';
+import type {WordRange} from './range';
+import {SaidWords, type OnSaid} from './SaidWords';
+import type {Strictness} from './session';
+import {Tape} from './Tape';
+
+interface Options {
+  range: WordRange;
+  strictness: Strictness;
+  blocking?: boolean;
+  /** Called for each attempt at a word of the range, repeats too. */
+  onSaid?: OnSaid;
+}
+
+const PAUSE = framesIn(0.6);
+
+/** Listens to a recitation of a range, and fills in its marksheet. */
+export class Examiner {
+  readonly tape = new Tape();
+  readonly sheet: Marksheet;
+  readonly marker: Marker;
+  private readonly aligner: Aligner;
+  private readonly said: SaidWords;
+
+  constructor({range, strictness, blocking = false, onSaid}: Options) {
+    this.sheet = new Marksheet(range, blocking);
+    this.aligner = new Aligner(range);
+    this.said = new SaidWords(onSaid);
+    this.marker = new Marker(
+      this.sheet,
+      new Judge(this.tape, strictness),
+      this.said,
+    );
+  }
+
+  /** True when the frames held a new sound or the start of a pause. */
+  hear(frames: readonly Frame[]): boolean {
+    let isNews = false;
+    for (const frame of frames) {
+      for (const sound of this.tape.add(frame)) {
+        this.marker.take(this.aligner.hear(sound, this.sheet.focus));
+        isNews = true;
+      }
+      if (this.tape.quiet === PAUSE) {
+        this.catchUp();
+        isNews = true;
+      }
+    }
+    return isNews;
+  }
+
+  /** Marks all that has been said, without waiting for what follows. */
+  catchUp(): void {
+    this.marker.take(this.aligner.flush());
+  }
+
+  /** The words that are right so far, but too fresh to be marked. `known` aren't judged again. */
+  preview(known: readonly WordId[]): WordId[] {
+    return this.marker.preview(this.aligner.unsettled(), known);
+  }
+
+  finish(): void {
+    this.catchUp();
+    this.said.flush();
+    this.sheet.close();
+  }
+}

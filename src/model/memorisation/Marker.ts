@@ -1,0 +1,250 @@
+import {ayahAround} from '../following/places';
+import {ayahOfWord, type AyahId, type WordId} from '../quran';
+import type {Step} from './Aligner';
+import type {Attempt, Judge} from './Judge';
+import type {Marksheet} from './Marksheet';
+import type {SaidWords} from './SaidWords';
+
+/** A stay at a place far from the awaited word. */
+interface Detour {
+  /** Where it began, and where it has come to. */
+  place: {surah: number; ayah: number};
+  latest: AyahId;
+  /** The range hadn't been begun, so this is no slip but another passage. */
+  isFalseStart: boolean;
+  /** What was said there of the range, kept in case the student stays. */
+  steps: Step[];
+}
+
+const T = (globalThis as any).JT ?? {};
+/** A run-up to the range, or a skip, is no longer than this. */
+const NEAR_AYAHS = {before: 2, ahead: 3};
+/** How many words may be missing between two that are still one run. */
+const WIDEST_HOLE = 2;
+/** Whoever goes on for this many words after a long jump isn't coming back. */
+const WORDS_TO_STAY = 12;
+/** What passes for a try at the awaited word, as against a cough or talk. */
+const TRY = {fewestSounds: 3, mostSounds: 20, confidence: 0.7};
+
+/** Decides which words each step of the alignment is evidence about, and marks them. */
+export class Marker {
+  detour: Detour | null = null;
+  /** The student has carried on past the range. */
+  isBeyond = false;
+  private readonly sheet: Marksheet;
+  private readonly judge: Judge;
+  private readonly said: SaidWords;
+  /** The word after the last one said, and the frame where that one ended. */
+  private due: WordId;
+  private free = 0;
+  /** The frame by which two words of the range had been said. */
+  private begunAt = Infinity;
+
+  constructor(sheet: Marksheet, judge: Judge, said: SaidWords) {
+    this.sheet = sheet;
+    this.judge = judge;
+    this.said = said;
+    this.due = sheet.focus;
+  }
+
+  take(steps: readonly Step[]): void {
+    for (const step of steps) {
+      T.step?.(step);
+      if (step.kind === 'aside') {
+        this.takeAside(step);
+      } else if (step.kind === 'phrase') {
+        this.free = step.open ? this.free : step.to;
+      } else if (this.isNear(step.word)) {
+        this.takeNear(step);
+      } else {
+        this.takeFar(step);
+      }
+    }
+  }
+
+  skip(): void {
+    this.sheet.skip();
+    this.due = this.sheet.focus;
+  }
+
+  preview(steps: readonly Step[], known: readonly WordId[]): WordId[] {
+    const {sheet} = this;
+    const right: WordId[] = [];
+    steps.forEach((step, i) => {
+      const {kind, word, progress, gain, open} = step;
+      const hole = word - (right.at(-1) ?? sheet.focus - 1) - 1;
+      const isNext = hole === 0 || (hole === 1 && !sheet.blocking && !open);
+      if (
+        kind !== 'word' ||
+        !isNext ||
+        word > sheet.range.last ||
+        this.detour
+      ) {
+        return;
+      }
+      const free = steps[i - 1]?.to ?? this.free;
+      if (
+        known.includes(word) ||
+        (progress === 1 &&
+          gain > 0 &&
+          this.judge.attempt(word, step, free).verdict.status === 'green')
+      ) {
+        right.push(word);
+      }
+    });
+    return right;
+  }
+
+  private isNear(word: WordId): boolean {
+    const {range, focus, results} = this.sheet;
+    const {id, surah} = ayahAround(word);
+    const opening = ayahAround(range.first);
+    return (
+      surah === opening.surah &&
+      id >= opening.id - NEAR_AYAHS.before &&
+      id <= ayahOfWord(Math.min(focus, range.last)) + NEAR_AYAHS.ahead &&
+      (word <= range.last || results.length > 0)
+    );
+  }
+
+  /** One word from further on is a wrong word. It is a skip only if he goes on from there. */
+  private takeNear(step: Step): void {
+    const {word, next, gain} = step;
+    const hole = word - Math.max(this.sheet.focus, this.due);
+    const isInRun =
+      next === null
+        ? hole <= WIDEST_HOLE && gain > 0
+        : next > word && next - word - 1 <= WIDEST_HOLE;
+    if (isInRun || (hole <= 0 && !this.detour)) {
+      this.takeWord(step);
+    } else {
+      this.takeAside(step);
+    }
+  }
+
+  private takeWord(step: Step): void {
+    const {sheet, judge} = this;
+    const {word, next} = step;
+    const attempt = judge.attempt(word, step, this.free);
+    T.attempt?.(word, attempt, step.open ? 'open' : 'word');
+    if ((next === null || next <= word) && breaksOff(attempt)) {
+      return;
+    }
+    this.passOver(step, attempt.hearing.from);
+    this.detour = null;
+    this.isBeyond = word > sheet.range.last;
+    this.moveOn(word, attempt);
+    if (word >= sheet.range.first && !this.isBeyond) {
+      sheet.mark(word, attempt.verdict, step);
+      this.said.add(word, attempt);
+    }
+    if (!step.open) {
+      judge.learnFrom(attempt);
+    }
+    if (sheet.results.length >= 2) {
+      this.begunAt = Math.min(this.begunAt, step.to);
+    }
+  }
+
+  private passOver(step: Step, until: number): void {
+    const {sheet} = this;
+    const first = Math.max(sheet.focus, this.due);
+    const last = Math.min(step.word - 1, sheet.range.last);
+    if (last >= first) {
+      this.judge
+        .passedOver({first, last}, {from: this.free, to: until})
+        .forEach((verdict, i) => sheet.mark(first + i, verdict, step));
+    }
+  }
+
+  /** Takes what isn't the text for a try at the awaited word, if it comes in its place. */
+  private takeAside(step: Step): void {
+    const {sheet, due} = this;
+    const isPassedOver =
+      step.next !== null && step.next > due && this.isNear(step.next);
+    const isInItsPlace =
+      due === sheet.focus && !sheet.isComplete && step.to > this.free;
+    const hasBegun = sheet.results.length > 0 && !this.detour?.isFalseStart;
+    if (isPassedOver || !isInItsPlace || !hasBegun) {
+      return;
+    }
+    const attempt = this.judge.attempt(due, step, this.free);
+    T.attempt?.(due, attempt, 'aside');
+    if (isTry(attempt)) {
+      sheet.mark(due, attempt.verdict, {...step, word: due});
+      if (attempt.verdict.status === 'green') {
+        this.moveOn(due, attempt);
+      }
+    }
+  }
+
+  private takeFar(step: Step): void {
+    const {sheet} = this;
+    const {word, next, from} = step;
+    if (sheet.isComplete) {
+      this.isBeyond = true;
+      return;
+    }
+    if (next === word + 1) {
+      this.stray(step);
+    }
+    const awaited = {first: sheet.focus, last: sheet.focus};
+    if (!this.judge.excuseFor(awaited, {from: this.free, to: from})) {
+      this.takeAside(step);
+    }
+    const {last} = sheet.range;
+    if (this.detour && word > sheet.focus && word <= last && !sheet.isBlocked) {
+      const {steps} = this.detour;
+      if (steps.push(step) >= WORDS_TO_STAY || word === last) {
+        steps.forEach(each => this.takeWord(each));
+      }
+    }
+  }
+
+  private stray({word, from}: Step): void {
+    const {id, surah, number} = ayahAround(word);
+    if (this.detour && Math.abs(id - this.detour.latest) <= 1) {
+      this.detour.latest = id;
+      return;
+    }
+    const isFalseStart = this.detour?.isFalseStart || from < this.begunAt;
+    this.detour = {
+      place: {surah, ayah: number},
+      latest: id,
+      isFalseStart,
+      steps: [],
+    };
+    if (isFalseStart) {
+      this.sheet.forgetFalseStart();
+      this.due = this.sheet.focus;
+    }
+  }
+
+  private moveOn(word: WordId, {hearing}: Attempt): void {
+    this.due = word + 1;
+    this.free = hearing.to;
+  }
+}
+
+/** A word that is only begun may be taken up again, which is no mistake. */
+function breaksOff({verdict, hearing: {form, heard, peaks}}: Attempt): boolean {
+  const isBeginning =
+    heard.length < form.sounds.length &&
+    heard.every((sound, i) => sound === form.sounds[i]);
+  const fewest = verdict.status === 'red' ? TRY.fewestSounds : Infinity;
+  return (
+    (isBeginning && verdict.status !== 'green') ||
+    peaks < Math.min(fewest, 0.6 * form.sounds.length)
+  );
+}
+
+function isTry(attempt: Attempt): boolean {
+  const {peaks, confidence} = attempt.hearing;
+  return (
+    attempt.verdict.status !== 'grey' &&
+    peaks >= TRY.fewestSounds &&
+    peaks <= TRY.mostSounds &&
+    confidence >= TRY.confidence &&
+    !breaksOff(attempt)
+  );
+}

@@ -1,0 +1,49 @@
+import {Pass, type PassSetup} from './Pass';
+import {isFixed, type WordResult} from './result';
+import {scoreOf} from './score';
+import type {Outcome, RecitationSession} from './session';
+
+/** The checker's hearing of a recording. It holds nobody up, so it never blocks. */
+export class SecondPass extends Pass {
+  constructor(session: PassSetup) {
+    super({...session, blockUntilCorrected: false});
+  }
+}
+
+function merged(first: WordResult, second: WordResult | undefined): WordResult {
+  if (!second || first.reason.code === 'saidAgain') {
+    return first;
+  }
+  const firstStands =
+    isFixed(first) ||
+    first.retried ||
+    // The recording doesn't show where the microphone was off.
+    (first.reason.code === 'interrupted' && second.status !== 'green') ||
+    (first.status === 'green' && (second.status === 'grey' || second.retried));
+  return firstStands ? {...first, tajweedNotes: second.tajweedNotes} : second;
+}
+
+/** The final session. Give it the session as it is now, with any retries made meanwhile. */
+export function withSecondPass(
+  session: RecitationSession,
+  second: Outcome,
+): RecitationSession {
+  const results = session.results.map((first, i) =>
+    merged(first, second.results[i]),
+  );
+  // Under blocking, what was said past the last word wasn't accepted.
+  const wentFurther =
+    second.results.length > results.length &&
+    !session.blockUntilCorrected &&
+    !session.elsewhere;
+  if (wentFurther) {
+    results.push(...second.results.slice(results.length));
+  }
+  return {
+    ...session,
+    state: 'final',
+    checked: true,
+    results,
+    score: scoreOf(results),
+  };
+}

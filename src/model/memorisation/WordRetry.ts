@@ -1,0 +1,87 @@
+import {framesIn, type Frame} from '../audio/frame';
+import type {WordId} from '../quran';
+import {Examiner} from './Examiner';
+import {Judge} from './Judge';
+import {isFixed, type Verdict, type WordResult} from './result';
+import {scoreOf} from './score';
+import type {RecitationSession, Strictness} from './session';
+import {isFirm} from './Tape';
+
+/** The silence that ends it: after the word, with room for slow syllables, and with no word. */
+const QUIET = {after: framesIn(1.5), before: framesIn(6)};
+const LONGEST = framesIn(30);
+
+/** "Say it again slowly": listens to one word, with its neighbours or without. */
+export class WordRetry {
+  done = false;
+  private readonly word: WordId;
+  private readonly examiner: Examiner;
+  private readonly judge: Judge;
+
+  constructor(word: WordId, strictness: Strictness) {
+    this.word = word;
+    this.examiner = new Examiner({
+      range: {first: word, last: word},
+      strictness,
+    });
+    this.judge = new Judge(this.examiner.tape, strictness);
+  }
+
+  hear(frames: readonly Frame[]): void {
+    const {tape} = this.examiner;
+    this.examiner.hear(frames);
+    this.done ||=
+      tape.length >= LONGEST ||
+      tape.quiet >= QUIET.before ||
+      (tape.quiet >= QUIET.after && this.hasSpoken());
+  }
+
+  /** Null when nothing was said. */
+  finish(): Verdict | null {
+    const {sheet, tape} = this.examiner;
+    this.examiner.finish();
+    const [found] = sheet.results;
+    if (found?.status === 'green') {
+      return {status: 'green', heard: null, reason: {code: 'saidAgain'}};
+    }
+    return this.hasSpoken()
+      ? this.judge.attempt(this.word, {from: 0, to: tape.length}, 0).verdict
+      : null;
+  }
+
+  private hasSpoken(): boolean {
+    const {tape} = this.examiner;
+    return tape.soundsOf({from: 0, to: tape.length}).filter(isFirm).length > 1;
+  }
+}
+
+function retried(result: WordResult, verdict: Verdict): WordResult {
+  if (verdict.status === 'green') {
+    // The notes were about the attempt that this one replaces.
+    return {
+      ...result,
+      status: 'green',
+      reason: {code: 'saidAgain'},
+      retried: true,
+      tajweedNotes: [],
+    };
+  }
+  return {...result, ...verdict, retried: true};
+}
+
+/** Practice can't spoil a green word, and an unclear attempt changes nothing. */
+export function withRetry(
+  session: RecitationSession,
+  word: WordId,
+  verdict: Verdict,
+): RecitationSession {
+  const results = session.results.map(result =>
+    result.wordId !== word ||
+    result.status === 'green' ||
+    isFixed(result) ||
+    verdict.status === 'grey'
+      ? result
+      : retried(result, verdict),
+  );
+  return {...session, results, score: scoreOf(results)};
+}

@@ -22,7 +22,7 @@ export interface Step extends Stretch {
   kind: NodeKind;
   /** The word itself, or the one that was due. */
   word: WordId;
-  /** The next word that was said, if one has been. */
+  /** The next word that was recognised, if one has been. */
   next: WordId | null;
   /** The share of its sounds that has been said. */
   progress: number;
@@ -38,9 +38,14 @@ const BEAM_WIDTH = T.width ?? 18;
 const LAG = T.lag ?? 14;
 /** The whole Quran is searched while the last few sounds fit this badly. */
 const MISFIT = {sounds: 12, gain: 12};
+const RECOGNISED_GAIN = T.recognised ?? 3.5;
 const LEAN = T.lean ?? 1.5;
 const BREATH = framesIn(0.4);
 const JUMP = {cost: T.jump ?? 22, lead: 4, words: 3};
+
+function isRecognised({node, gain}: Visit): boolean {
+  return kindOf(node) === 'word' && gain > RECOGNISED_GAIN;
+}
 
 /** A student is most likely saying the text, so the less sure a sound is, the more that counts. */
 function leaningToText(sound: HeardSound): HeardSound {
@@ -120,7 +125,7 @@ export class Aligner {
 
   private stepsOf(visits: Visit[]): Step[] {
     return visits.map(({node, from, to, progress, gain}, i) => {
-      const next = visits.find((v, k) => k > i && kindOf(v.node) === 'word');
+      const next = visits.find((v, k) => k > i && isRecognised(v));
       return {
         kind: kindOf(node),
         word: wordOf(node),

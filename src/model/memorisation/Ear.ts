@@ -3,7 +3,7 @@ import {formsOf, type Form, type Sound} from '../pronunciation';
 import type {WordId} from '../quran';
 import {compare, optional, type Comparison} from './comparison';
 import {clearlyHeard, misfitOf, supportOf} from './evidence';
-import {clarityOf, isFirm, type Stretch, type Tape} from './Tape';
+import {breathsOf, clarityOf, isFirm, type Stretch, type Tape} from './Tape';
 
 /** One attempt at a word, from its first sound to its last. */
 export interface Hearing extends Stretch {
@@ -46,6 +46,19 @@ export class Ear {
 
   /** The word before this one ended at frame `free`. */
   hear(word: WordId, stretch: Stretch, free: number): Hearing {
+    const whole = this.hearAll(word, stretch, free);
+    if (whole.heard === whole.form.sounds) {
+      return whole;
+    }
+    // A false start or a noise, a breath away from the word, is no part of it.
+    const breaths = breathsOf(this.tape.soundsOf(stretch));
+    const clean = (breaths.length > 1 ? breaths : [])
+      .map(breath => this.hearAll(word, breath, breath.from))
+      .find(part => part.heard === part.form.sounds && part.support > 0.75);
+    return clean ?? whole;
+  }
+
+  private hearAll(word: WordId, stretch: Stretch, free: number): Hearing {
     const firm = this.tape.soundsOf(stretch).filter(isFirm);
     const own =
       firm.length > 0

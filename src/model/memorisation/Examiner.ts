@@ -3,21 +3,22 @@ import type {WordId} from '../quran';
 import {Aligner, type Step} from './Aligner';
 import {Judge} from './Judge';
 import {Marker} from './Marker';
-import {Marksheet} from './Marksheet';
+import {Marksheet, type Correcting} from './Marksheet';
 import type {WordRange} from './range';
 import {SaidWords, type OnSaid} from './SaidWords';
 import type {Strictness} from './session';
-import {Tape} from './Tape';
+import {PAUSE, Tape} from './Tape';
 
 interface Options {
   range: WordRange;
   strictness: Strictness;
-  blocking?: boolean;
+  correcting?: Correcting;
   /** Called for each attempt at a word of the range, repeats too. */
   onSaid?: OnSaid;
 }
 
-const PAUSE = framesIn(0.6);
+/** No madd is longer. A voice that goes on without a new sound is noise, and hides a pause. */
+const LONGEST_SOUND = framesIn(7);
 
 /** Listens to a recitation of a range, and fills in its marksheet. */
 export class Examiner {
@@ -26,9 +27,15 @@ export class Examiner {
   readonly marker: Marker;
   private readonly aligner: Aligner;
   private readonly said: SaidWords;
+  private lastSound = 0;
 
-  constructor({range, strictness, blocking = false, onSaid}: Options) {
-    this.sheet = new Marksheet(range, blocking);
+  constructor({
+    range,
+    strictness,
+    correcting = 'straightAway',
+    onSaid,
+  }: Options) {
+    this.sheet = new Marksheet(range, correcting);
     this.aligner = new Aligner(range);
     this.said = new SaidWords(onSaid);
     this.marker = new Marker(
@@ -44,9 +51,13 @@ export class Examiner {
     for (const frame of frames) {
       for (const sound of this.tape.add(frame)) {
         this.marker.take(this.aligner.hear(sound, this.sheet.focus));
+        this.lastSound = sound.frame;
         isNews = true;
       }
-      if (this.tape.quiet === PAUSE) {
+      if (
+        this.tape.quiet === PAUSE ||
+        this.tape.length - this.lastSound === LONGEST_SOUND
+      ) {
         this.catchUp();
         isNews = true;
       }

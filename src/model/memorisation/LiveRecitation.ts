@@ -37,7 +37,10 @@ export class LiveRecitation {
   private ended = false;
 
   constructor(setup: PassSetup) {
-    this.pass = new Pass(setup);
+    this.pass = new Pass(
+      setup,
+      setup.blockUntilCorrected ? 'required' : 'straightAway',
+    );
     this.view = this.look();
   }
 
@@ -82,7 +85,7 @@ export class LiveRecitation {
       return [];
     }
     this.pass.examiner.catchUp();
-    this.pass.examiner.tape.quiet = 0;
+    this.pass.examiner.tape.restartQuiet();
     act();
     return this.show();
   }

@@ -37,6 +37,7 @@ export class Marker {
   /** The word after the last one said, and the frame where that one ended. */
   private due: WordId;
   private free = 0;
+  private wasWrong = false;
   /** The frame by which two words of the range had been said. */
   private begunAt = Infinity;
 
@@ -114,7 +115,7 @@ export class Marker {
     const isInRun =
       next === null
         ? hole <= WIDEST_HOLE && gain > 0
-        : next > word && next - word - 1 <= WIDEST_HOLE;
+        : next > word && next - word - 1 <= 2 * WIDEST_HOLE;
     if (isInRun || (hole <= 0 && !this.detour)) {
       this.takeWord(step);
     } else {
@@ -125,9 +126,11 @@ export class Marker {
   private takeWord(step: Step): void {
     const {sheet, judge} = this;
     const {word, next} = step;
-    const attempt = judge.attempt(word, step, this.free);
+    // Sounds left over from a wrong word are no part of the next.
+    const follows = word === this.due && !this.wasWrong;
+    const attempt = judge.attempt(word, step, follows ? this.free : step.from);
     T.attempt?.(word, attempt, step.open ? 'open' : 'word');
-    if ((next === null || next <= word) && breaksOff(attempt)) {
+    if ((next === null || next <= word) && !this.standsAlone(attempt)) {
       return;
     }
     this.passOver(step, attempt.hearing.from);
@@ -135,7 +138,7 @@ export class Marker {
     this.isBeyond = word > sheet.range.last;
     this.moveOn(word, attempt);
     if (word >= sheet.range.first && !this.isBeyond) {
-      sheet.mark(word, attempt.verdict, step);
+      sheet.mark(word, attempt.verdict, {...attempt.hearing, word});
       this.said.add(word, attempt);
     }
     if (!step.open) {
@@ -170,11 +173,9 @@ export class Marker {
     }
     const attempt = this.judge.attempt(due, step, this.free);
     T.attempt?.(due, attempt, 'aside');
-    if (isTry(attempt)) {
+    if (isTry(attempt) && this.standsAlone(attempt)) {
       sheet.mark(due, attempt.verdict, {...step, word: due});
-      if (attempt.verdict.status === 'green') {
-        this.moveOn(due, attempt);
-      }
+      this.moveOn(due, attempt);
     }
   }
 
@@ -220,7 +221,17 @@ export class Marker {
     }
   }
 
-  private moveOn(word: WordId, {hearing}: Attempt): void {
+  /**
+   * Whether an attempt counts though the student hasn't gone on from it. One
+   * wrong word can spread over several short ones, so it reddens only the first.
+   */
+  private standsAlone(attempt: Attempt): boolean {
+    const isSpill = this.wasWrong && attempt.hearing.support < 0.7;
+    return !isSpill && !breaksOff(attempt);
+  }
+
+  private moveOn(word: WordId, {verdict, hearing}: Attempt): void {
+    this.wasWrong = verdict.status === 'red';
     this.due = word + 1;
     this.free = hearing.to;
   }
@@ -244,7 +255,6 @@ function isTry(attempt: Attempt): boolean {
     attempt.verdict.status !== 'grey' &&
     peaks >= TRY.fewestSounds &&
     peaks <= TRY.mostSounds &&
-    confidence >= TRY.confidence &&
-    !breaksOff(attempt)
+    confidence >= TRY.confidence
   );
 }

@@ -12,6 +12,9 @@ import type {Stretch} from './Tape';
 
 export type Waiting = 'hint' | 'correction';
 
+/** When a red word may be put right, or that it must be. */
+export type Correcting = 'straightAway' | 'anyTime' | 'required';
+
 /** The word whose sounds gave rise to a verdict. For a missed word it is a later one. */
 export interface Occasion extends Stretch {
   word: WordId;
@@ -28,13 +31,15 @@ export class Marksheet {
   waiting: Waiting | null = null;
   readonly range: WordRange;
   readonly blocking: boolean;
+  private readonly correcting: Correcting;
   private readonly reds = new Map<WordId, {until: number; ayah: AyahId}>();
   private changed = new Set<WordId>();
   private hintAsked = false;
 
-  constructor(range: WordRange, blocking: boolean) {
+  constructor(range: WordRange, correcting: Correcting) {
     this.range = range;
-    this.blocking = blocking;
+    this.blocking = correcting === 'required';
+    this.correcting = correcting;
   }
 
   /** The word that is awaited; one past the range when none is. */
@@ -148,7 +153,7 @@ export class Marksheet {
       // It was grey, or the same audio is understood better now.
       this.write(word, verdict);
       this.release(word);
-    } else if (verdict.status === 'green' && this.isStraightAway(red.ayah)) {
+    } else if (verdict.status === 'green' && this.isInTime(red.ayah)) {
       const {heard} = earlier;
       this.write(
         word,
@@ -159,8 +164,11 @@ export class Marksheet {
     }
   }
 
-  private isStraightAway(ayah: AyahId): boolean {
-    return ayahOfWord(this.unmarked - 1) <= ayah + AYAHS_TO_CORRECT;
+  private isInTime(ayah: AyahId): boolean {
+    return (
+      this.correcting === 'anyTime' ||
+      ayahOfWord(this.unmarked - 1) <= ayah + AYAHS_TO_CORRECT
+    );
   }
 
   private release(word: WordId): void {

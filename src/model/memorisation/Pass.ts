@@ -1,6 +1,7 @@
 import {FRAME_SECONDS, type Frame} from '../audio/frame';
 import {TajweedListener} from '../tajweed/TajweedListener';
 import {Examiner} from './Examiner';
+import type {Correcting} from './Marksheet';
 import {rangeOf} from './range';
 import {scoreOf} from './score';
 import type {Outcome, RecitationSetup} from './session';
@@ -10,20 +11,21 @@ export type PassSetup = Omit<RecitationSetup, 'isChild'>;
 /** One model's hearing of a whole recitation: the verdicts and the tajweed notes. */
 export class Pass {
   readonly examiner: Examiner;
-  private readonly tajweed = new TajweedListener();
+  private readonly tajweed: TajweedListener;
 
-  constructor(setup: PassSetup) {
+  constructor(setup: PassSetup, correcting: Correcting) {
     this.examiner = new Examiner({
       range: rangeOf(setup),
       strictness: setup.strictness,
-      blocking: setup.blockUntilCorrected,
+      correcting,
       onSaid: said => this.annotate(this.tajweed.said(said)),
     });
+    this.tajweed = new TajweedListener(this.examiner.tape);
   }
 
   /** Either may be empty. True when the frames may have changed a word. */
   hear(samples: Float32Array, frames: readonly Frame[]): boolean {
-    this.tajweed.hear(samples, frames);
+    this.tajweed.hear(samples);
     return this.examiner.hear(frames);
   }
 

@@ -3,10 +3,11 @@ import {isFixed, type WordResult} from './result';
 import {scoreOf} from './score';
 import type {Outcome, RecitationSession} from './session';
 
-/** The checker's hearing of a recording. It holds nobody up, so it never blocks. */
+/** The checker's hearing of a recording. */
 export class SecondPass extends Pass {
   constructor(session: PassSetup) {
-    super({...session, blockUntilCorrected: false});
+    // What was said while the page was blocked didn't count, and was said again later.
+    super(session, session.blockUntilCorrected ? 'anyTime' : 'straightAway');
   }
 }
 

@@ -7,6 +7,8 @@ export interface Stretch {
   to: number;
 }
 
+export const PAUSE = framesIn(0.6);
+
 const KEPT = framesIn(60);
 /** A click or a knock may pass for a voice for a frame or two. */
 const VOICE_FRAMES = 3;
@@ -25,6 +27,20 @@ export function clarityOf(sounds: readonly HeardSound[]): number {
     sum += certainty * certainty;
   }
   return weight === 0 ? 0 : sum / weight;
+}
+
+/** Groups sounds that have no pause between them. */
+export function breathsOf(sounds: readonly HeardSound[]): Stretch[] {
+  const breaths: Stretch[] = [];
+  for (const {frame} of sounds) {
+    const last = breaths.at(-1);
+    if (last && frame - last.to < PAUSE) {
+      last.to = frame + 1;
+    } else {
+      breaths.push({from: frame, to: frame + 1});
+    }
+  }
+  return breaths;
 }
 
 /** The last minute of frames, and the sounds that were heard in them. */
@@ -52,6 +68,10 @@ export class Tape {
       }
     }
     return heard;
+  }
+
+  restartQuiet(): void {
+    this.quiet = 0;
   }
 
   /** Audio was lost just before the next frame. */

@@ -2,7 +2,7 @@ import {framesIn, type Frame} from '../audio/frame';
 import type {WordId} from '../quran';
 import {Examiner} from './Examiner';
 import {Judge} from './Judge';
-import {isFixed, type Verdict, type WordResult} from './result';
+import {MATCHED, isFixed, type Verdict, type WordResult} from './result';
 import {scoreOf} from './score';
 import type {RecitationSession, Strictness} from './session';
 import {isFirm} from './Tape';
@@ -42,7 +42,7 @@ export class WordRetry {
     this.examiner.finish();
     const [found] = sheet.results;
     if (found?.status === 'green') {
-      return {status: 'green', heard: null, reason: {code: 'saidAgain'}};
+      return MATCHED;
     }
     return this.hasSpoken()
       ? this.judge.attempt(this.word, {from: 0, to: tape.length}, 0).verdict

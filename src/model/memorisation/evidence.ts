@@ -17,6 +17,9 @@ const NEEDED = {
   perMisfit: T.perMisfit ?? 10,
 };
 
+const PREFIX = /^([وفلس]a|[بل]i)$/;
+const PRONOUN = /^([هك][aiu]م?|ه[AIU]|ن[AI])$/;
+
 function sum(departures: Departure[], of: (each: Departure) => number): number {
   return departures.reduce((total, each) => total + of(each), 0);
 }
@@ -58,12 +61,18 @@ function isOutside(
   );
 }
 
+/** Anything else beside a word is a stammer, a cough or part of its neighbour. */
+function isAffix({at, heard}: Departure): boolean {
+  return (at === 0 ? PREFIX : PRONOUN).test(toSymbols(heard));
+}
+
 /** What was said: the form itself, unless the audio speaks clearly against it. */
 export function clearlyHeard(
   {form: {sounds}, departures}: Comparison,
   voiceMisfit: number,
 ): readonly Sound[] {
   const clear = departures
+    .filter(each => !isOutside(each, sounds) || isAffix(each))
     .map(each => {
       const isSlight = outlineOf(applied(sounds, [each])) === outlineOf(sounds);
       return {
@@ -77,7 +86,6 @@ export function clearlyHeard(
   if (sum(clear, each => each.odds) > NEEDED.word + doubt && isWord(whole)) {
     return whole;
   }
-  // A stammer or a cough beside a word is no part of it.
   const inside = clear.filter(each => !isOutside(each, sounds));
   return sum(inside, each => each.odds) > NEEDED.nonWord + doubt
     ? applied(sounds, inside)

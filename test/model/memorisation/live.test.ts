@@ -240,6 +240,11 @@ describe('ending', () => {
     );
   });
 
+  test('it ends though a noise passes for a voice', () => {
+    const student = new Student('112:2').sounds('ءaللAهuصصaمaد').hold(8);
+    expect(student.view.ended).toBe(true);
+  });
+
   test('a wrong last word leaves a moment to correct it', () => {
     const slip = () =>
       new Student('102:3').slips('102:3', {3: 'يaعلaمUن'}).pause(1);

@@ -126,6 +126,14 @@ describe('the second pass', () => {
     ).toHaveLength(3);
   });
 
+  test('holds nothing against the student that he said while blocked', () => {
+    const student = new Student('114:1-6', {blockUntilCorrected: true});
+    student.recite('114:1').recite('114:3-6').recite('114:2-6');
+    const checked = withSecondPass(student.session, student.checkedAs(student));
+    expect(checked.score).toBe(100);
+    expect(mistakenWords(checked)).toEqual([wordAt('114:2:1')]);
+  });
+
   test('keeps the first pass where the recording is cut short', () => {
     const student = withWrongThird();
     const {results} = withSecondPass(

@@ -9,13 +9,13 @@ import {LowerBar} from '../components/Prayer/LowerBar';
 import {lowerBarRoom} from '../components/Prayer/lowerBarRoom';
 import {UpperBar} from '../components/Prayer/UpperBar';
 import {useServices} from '../contexts';
-import {useLivePrayer} from '../hooks/useLivePrayer';
+import {useLiveSession} from '../hooks/useLiveSession';
 import type {StackScreenProps} from '../navigation/routes';
 
 export function ListeningScreen({
   navigation,
 }: StackScreenProps<'Listening'>): ReactElement {
-  const live = useLivePrayer();
+  const live = useLiveSession(useServices().prayer);
   const [size, onLayout] = useSize();
   const stopping = useRef(false);
   const troubled = useStore(

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {pastFatiha, type KhatmaMove} from '../prayer/khatmaMove';
-import type {AyahRef} from '../prayer/rakah';
+import {refOf, type AyahRef} from '../prayer/rakah';
 import {ayahId, getAyah, isAyah, WORD_COUNT, type AyahId} from '../quran';
 
 export const KHATMA_KINDS = ['tarawih', 'qiyam'] as const;
@@ -41,11 +41,6 @@ export type KhatmaUpdate = z.infer<typeof khatmaUpdateSchema>;
 
 const BEGINNING = pastFatiha(0);
 
-function placeOf(id: AyahId): AyahRef {
-  const {surah, number} = getAyah(id);
-  return {surah, ayah: number};
-}
-
 export function ayahAt({surah, ayah}: AyahRef): AyahId {
   return ayahId(surah, ayah);
 }
@@ -69,7 +64,7 @@ export function newKhatma(
   kind: KhatmaKind,
   updatedAt: string,
 ): Khatma {
-  const {surah, ayah} = placeOf(BEGINNING);
+  const {surah, ayah} = refOf(BEGINNING);
   return {
     id,
     kind,
@@ -86,13 +81,13 @@ export function updateOf(
   khatma: Khatma,
   move: KhatmaMove | null,
 ): KhatmaUpdate {
-  const from = placeOf(positionOf(khatma));
+  const from = refOf(positionOf(khatma));
   return {
     kind: khatma.kind,
     from,
-    to: move ? placeOf(pastFatiha(move.next)) : from,
+    to: move ? refOf(pastFatiha(move.next)) : from,
     completed: move?.completed ?? false,
-    jumpedTo: move && move.jumpedTo !== null ? placeOf(move.jumpedTo) : null,
+    jumpedTo: move && move.jumpedTo !== null ? refOf(move.jumpedTo) : null,
     undone: false,
   };
 }

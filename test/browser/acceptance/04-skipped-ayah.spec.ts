@@ -12,7 +12,7 @@ test('4. A skipped ayah turns red, and green when he returns to it', async ({
   await app.say(new Script().recite('67:1-3').recite('67:5'));
   await expect(status(page)).toContainText('Off-track');
   await expect.poll(() => coloursOf(page, '67:4')).toBe('red');
-  await expect(page.getByText('He went on at Al-Mulk 5')).toBeVisible();
+  await expect(page.getByText('He went on at ayah 5')).toBeVisible();
   await expect(page.getByTestId('prompt')).toHaveText(
     wordsIn('67:4').slice(0, 4).map(wordText).join(' '),
   );

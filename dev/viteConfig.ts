@@ -17,12 +17,16 @@ const EXTENSIONS = [
   '.json',
 ];
 
+const OUR_CODE = /\/src\/.*\.tsx?$/;
+const ANIMATING_LIBRARIES =
+  /(reanimated|gesture-handler|bottom-sheet)\/lib\/.*\.js$/;
+
 /** Reanimated learns what an animated style depends on from its Babel plugin. */
-const worklets: Plugin = {
+const worklets = (id: RegExp): Plugin => ({
   name: 'worklets',
   transform: {
     filter: {
-      id: /(reanimated|gesture-handler|bottom-sheet)\/lib\/.*\.js$|\/src\/.*\.tsx?$/,
+      id,
       code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)['"]/,
     },
     async handler(source, filename) {
@@ -37,7 +41,7 @@ const worklets: Plugin = {
       return {code: result?.code ?? source, map: result?.map};
     },
   },
-};
+});
 
 export interface DevBackend {
   address: string;
@@ -63,7 +67,12 @@ export async function viteConfig(
     root: __dirname,
     appType: 'mpa',
     publicDir: resolve(ROOT, 'src/assets/reciter'),
-    plugins: [react(), svgr({include: '**/*.svg'}), worklets],
+    plugins: [
+      react(),
+      svgr({include: '**/*.svg'}),
+      worklets(OUR_CODE),
+      worklets(ANIMATING_LIBRARIES),
+    ],
     resolve: {
       alias: {'react-native': 'react-native-web'},
       extensions: EXTENSIONS,
@@ -71,7 +80,7 @@ export async function viteConfig(
     optimizeDeps: {
       entries: ['*.html', 'ports/*.worker.ts'],
       rolldownOptions: {
-        plugins: [worklets],
+        plugins: [worklets(ANIMATING_LIBRARIES)],
         resolve: {extensions: EXTENSIONS},
         transform: {define},
       },

@@ -22,7 +22,9 @@ export type StackRoutes = {
   Recitation: undefined;
   Certificate: {id: string};
   /** Without a session, it goes over the mistakes of all of them. */
-  MistakeReview: {id?: string; word?: WordId} | undefined;
+  MistakeReview:
+    | {id?: string; word?: WordId; through?: 'mistakes' | 'notes' | 'words'}
+    | undefined;
   Settings: undefined;
   About: undefined;
   Privacy: undefined;

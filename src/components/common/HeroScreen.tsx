@@ -7,6 +7,12 @@ import {Hero, type HeroProps} from './Hero';
 import {ScreenStatusBar} from './ScreenStatusBar';
 import {useBottomInset} from './useBottomInset';
 
+const ONE_AT_A_TIME = {
+  initialNumToRender: 1,
+  maxToRenderPerBatch: 1,
+  windowSize: 3,
+};
+
 interface HeroScreenProps<T> extends HeroProps {
   /** The moment whose sky is drawn. The present, unless given. */
   time?: Date | number | string;
@@ -15,7 +21,11 @@ interface HeroScreenProps<T> extends HeroProps {
     items: readonly T[];
     keyOf(item: T): string;
     render(item: T, index: number): ReactNode;
+    /** Each item is as costly as a screen, so few are drawn ahead. */
+    heavy?: boolean;
   };
+  /** Stays at the foot while the rest scrolls. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
@@ -23,6 +33,7 @@ interface HeroScreenProps<T> extends HeroProps {
 export function HeroScreen<T>({
   time = Date.now(),
   list,
+  footer,
   children,
   ...hero
 }: HeroScreenProps<T>): ReactElement {
@@ -35,6 +46,7 @@ export function HeroScreen<T>({
       <ScreenStatusBar onDark />
       <View style={{height: top, backgroundColor: sky.top}} />
       <FlatList
+        {...(list?.heavy && ONE_AT_A_TIME)}
         data={list?.items}
         keyExtractor={list?.keyOf}
         renderItem={({item, index}) => (
@@ -48,8 +60,15 @@ export function HeroScreen<T>({
         }
         keyboardShouldPersistTaps="handled"
         removeClippedSubviews={false}
-        contentContainerStyle={{paddingBottom: bottom + spacing.lg}}
+        contentContainerStyle={{
+          paddingBottom: (footer ? 0 : bottom) + spacing.lg,
+        }}
       />
+      {footer ? (
+        <View style={[styles.foot, {paddingBottom: bottom}]}>
+          <Column style={styles.footer}>{footer}</Column>
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -58,4 +77,6 @@ const useStyles = themedStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.ground},
   children: {paddingBottom: spacing.sm},
   item: {paddingTop: spacing.sm},
+  foot: {borderTopWidth: 1, borderTopColor: colors.line},
+  footer: {gap: spacing.sm, paddingVertical: spacing.md},
 }));

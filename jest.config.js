@@ -14,6 +14,7 @@ module.exports = {
     {
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.native.test.{ts,tsx}'],
       transformIgnorePatterns: [

@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {availableParallelism} from 'node:os';
 import {resolve} from 'node:path';
 import {accountOf} from './account';
-import {hearFiles} from './hearing';
+import {hearFiles} from '../../scripts/hearing';
 import {readJobs, type Job} from './jobs';
 import {replayPrayer} from './prayer';
 import type {Answer} from './worker';

@@ -6,7 +6,7 @@ import type {
 import {PrayerFollower} from '../../src/model/prayer/PrayerFollower';
 import type {Rakah} from '../../src/model/prayer/rakah';
 import {ayahKey, wordKey, type AyahId} from '../../src/model/quran';
-import type {HeardBlock} from './hearing';
+import type {HeardBlock} from '../../scripts/hearing';
 
 type Change =
   | {page: number}

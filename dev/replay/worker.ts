@@ -1,6 +1,6 @@
 /** A process that answers the jobs that main.ts sends it, one at a time. */
 import {parseAyahKey} from '../../src/model/quran';
-import {hearFiles} from './hearing';
+import {hearFiles} from '../../scripts/hearing';
 import type {Job} from './jobs';
 import {replayPrayer} from './prayer';
 import {replayRecite} from './recite';

@@ -15,6 +15,11 @@ export class History {
     return Math.max(0, this.count - KEPT + 1);
   }
 
+  /** The best path's score now. */
+  get score(): number {
+    return this.scoreBefore(this.count);
+  }
+
   add(sound: HeardSound): void {
     this.sounds[this.count++ % KEPT] = sound;
   }
@@ -36,6 +41,14 @@ export class History {
   fullGain(from: number, to: number): number {
     return this.sum(from, to, ({gains, likeliest}) =>
       Math.max(0, gains[likeliest]),
+    );
+  }
+
+  /** How far the best path fell under a perfect fit of the latest sounds. */
+  misfitOfLast(sounds: number): number {
+    const from = Math.max(0, this.count - sounds);
+    return (
+      this.fullGain(from, this.count) - (this.score - this.scoreBefore(from))
     );
   }
 

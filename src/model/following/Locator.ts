@@ -1,14 +1,17 @@
+import type {WordId} from '../quran';
 import type {History} from './History';
+import {FATIHA, areThreeWords, surahAround, wordsFrom} from './places';
 import {Seeder} from './Seeder';
+import {lookAlikesOf, wordAt} from './soundIndex';
 import {Trail} from './Trail';
 
-export interface Candidate {
+interface Candidate {
   trail: Trail;
   /** How unlikely it is that the recitation went there. */
   cost: number;
 }
 
-const SEEDS = 24;
+export const L = {seeds: 24, lead: 5};
 const KEPT = 40;
 const LEAST_GAIN = 8;
 const LOST = 16;
@@ -16,14 +19,14 @@ const SAME_PLACE = 5;
 /** A fainter peak is more often nothing than the sound that it looks like. */
 const SEED_CERTAINTY = 0.25;
 
-export function worthOf({trail, cost}: Candidate): number {
+function worthOf({trail, cost}: Candidate): number {
   return trail.score - cost;
 }
 
 /** Searches the whole Quran for the latest sounds. */
 export class Locator {
   /** Best first, each at a place of its own. */
-  candidates: Candidate[] = [];
+  private candidates: Candidate[] = [];
   private readonly seeder = new Seeder();
   private readonly history: History;
   private readonly costOf: (trail: Trail) => number;
@@ -38,24 +41,66 @@ export class Locator {
     const {gains, likeliest, certainty} = this.history.at(
       this.history.count - 1,
     );
-    const all = this.candidates;
-    all.forEach(({trail}) => trail.hear(gains));
-    if (certainty > SEED_CERTAINTY) {
-      for (const place of this.seeder.hear(likeliest, searching ? SEEDS : 0)) {
-        if (!all.some(({trail}) => trail.place === place)) {
-          const trail = new Trail(place, this.history);
-          if (trail.gain > LEAST_GAIN) {
-            all.push({trail, cost: this.costOf(trail)});
-          }
-        }
-      }
+    this.candidates.forEach(({trail}) => trail.hear(gains));
+    const most = searching ? L.seeds : 0;
+    this.consider(
+      certainty > SEED_CERTAINTY ? this.seeder.hear(likeliest, most) : [],
+    );
+    // Misheard sounds may have hidden its twins from the index, so the text is asked too.
+    const found = this.found();
+    if (found) {
+      this.consider(lookAlikesOf(found.firstWord, found.place, L.seeds));
     }
-    this.candidates = bestApart(all);
+  }
+
+  /** The one place that beats the followed path and every other place, if there is one. */
+  found(): Trail | null {
+    const [best, second] = this.candidates;
+    if (
+      !this.beatsPath(best) ||
+      (second && worthOf(best) - worthOf(second) < L.lead)
+    ) {
+      return null;
+    }
+    const {trail} = best;
+    const first = Math.max(
+      trail.firstWord,
+      FATIHA.opening,
+      surahAround(trail.word).first,
+    );
+    return trail.fall < 1 && areThreeWords(first, trail.word) ? trail : null;
+  }
+
+  /** The whole words that the best place has been heard to share with others. */
+  shared(): WordId[] {
+    const [best] = this.candidates;
+    return this.beatsPath(best)
+      ? wordsFrom(best.trail.firstWord, wordAt(best.trail.place + 2) - 1)
+      : [];
+  }
+
+  bestWorthAmong(test: (word: WordId) => boolean): number {
+    const best = this.candidates.find(({trail}) => test(trail.word));
+    return best ? worthOf(best) : -Infinity;
   }
 
   /** Drops every candidate, once the followed path or the costs have changed. */
   clear(): void {
     this.candidates = [];
+  }
+
+  private consider(places: readonly number[]): void {
+    const known = new Set(this.candidates.map(({trail}) => trail.place));
+    const fresh = places
+      .filter(place => !known.has(place))
+      .map(place => new Trail(place, this.history))
+      .filter(trail => trail.gain > LEAST_GAIN)
+      .map(trail => ({trail, cost: this.costOf(trail)}));
+    this.candidates = bestApart([...this.candidates, ...fresh]);
+  }
+
+  private beatsPath(candidate: Candidate | undefined): boolean {
+    return candidate !== undefined && worthOf(candidate) > this.history.score;
   }
 }
 

@@ -7,7 +7,7 @@ import {
 } from '../pronunciation';
 import {AYAH_COUNT, ayahOfWord, getAyah, type WordId} from '../quran';
 import type {Arc, Graph} from './Beam';
-import {FATIHA, ayahAround, lastWordOf, surahAround} from './places';
+import {FATIHA, ayahAround, lastWordOf, surahAround, wordsFrom} from './places';
 import {readingsOf} from './readings';
 
 /** The node for whatever isn't the text or a phrase. Words are their own ids. */
@@ -37,6 +37,7 @@ const WORDS_AHEAD = 6;
 /** What an imam may say next, given where he is. */
 export class PrayerGraph implements Graph {
   private place: WordId | null = null;
+  private toText: readonly Arc[] = [];
   private favoured: readonly WordId[] = [];
   private readonly arcs = new Map<number, Arc[]>();
   private readonly phrases = PHRASE_NAMES.map(name => [inOneBreath(name)]);
@@ -44,7 +45,24 @@ export class PrayerGraph implements Graph {
   /** `place` is the last word that he said. */
   moveTo(place: WordId | null): void {
     this.place = place;
+    this.toText = place === null ? [] : around(place);
     this.arcs.clear();
+  }
+
+  /** In place of a known place: he begins among these words, or at their ayah's opening just before. */
+  openOnto(first: WordId, last: WordId): void {
+    const {firstWord} = ayahAround(first);
+    const from = Math.max(
+      firstWord,
+      first - WORDS_AHEAD,
+      FATIHA.opening,
+      surahAround(last).first,
+    );
+    this.moveTo(null);
+    this.toText = wordsFrom(from, last).map(to => ({
+      to,
+      cost: to === ayahAround(to).firstWord ? COST.resume : COST.favoured,
+    }));
   }
 
   favour(places: readonly WordId[]): void {
@@ -94,7 +112,7 @@ export class PrayerGraph implements Graph {
         to,
         cost: COST.favoured,
       })),
-      ...(this.place === null ? [] : around(this.place)),
+      ...this.toText,
     ];
   }
 }

@@ -1,6 +1,6 @@
 import type {Frame} from '../audio/frame';
 import {BLANK, SOUND_COUNT, type Sound} from '../pronunciation';
-import {CHANCE, HEARD_AS} from './likeness';
+import {ODDS} from './likeness';
 
 /**
  * One peak in the listener's probabilities. Searching by peaks, not by frames,
@@ -81,26 +81,21 @@ export class SoundPicker {
     const gains = new Float32Array(SOUND_COUNT).fill(
       nothing * Math.exp(-UNHEARD),
     );
-    let anySpeech = 0;
     for (let heard = 1; heard < SOUND_COUNT; heard++) {
       const probability = this.mass[heard] * scale;
       if (probability > 0) {
-        anySpeech += probability * CHANCE[heard];
-        const heardAs = HEARD_AS[heard];
-        for (let said = 1; said < SOUND_COUNT; said++) {
-          gains[said] += probability * heardAs[said];
+        const odds = ODDS[heard];
+        for (let said = 1; said < odds.length; said++) {
+          gains[said] += probability * odds[said];
         }
       }
     }
-    gains[BLANK] = nothing + SPURIOUS * anySpeech;
-    for (let said = 0; said < SOUND_COUNT; said++) {
-      gains[said] = Math.log(gains[said] / (nothing + anySpeech));
-    }
+    gains[BLANK] = nothing + SPURIOUS * (1 - nothing);
     return {
       frame: this.peakFrame,
       likeliest: this.peak,
       certainty: this.mass[this.peak] * scale,
-      gains,
+      gains: gains.map(Math.log),
     };
   }
 }

@@ -1,3 +1,4 @@
+import {usualReading} from '../pronunciation';
 import type {WordId} from '../quran';
 import {Band} from './Band';
 import type {History} from './History';
@@ -21,7 +22,7 @@ export class Trail {
   /** Takes the latest sound for the one at `place`, and sees how far back that holds. */
   constructor(place: number, history: History) {
     const latest = history.count - 1;
-    const own = history.fullGain(latest, latest + 1);
+    const own = history.at(latest).gains[usualReading().sounds[place]];
     const back = new Band(place, -1);
     const oldest = Math.max(history.oldest, latest - LOOK_BACK);
     let from = latest;

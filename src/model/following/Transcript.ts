@@ -5,6 +5,7 @@ import type {Visit} from './Beam';
 import type {History} from './History';
 import {ayahAround, lastWordOf, wordsFrom} from './places';
 import {phraseOf} from './PrayerGraph';
+import {gainOf, type Move} from './runs';
 import {soundsBetween} from './soundIndex';
 
 /** `gap` is the seconds between this and the word or phrase before it. */
@@ -16,6 +17,7 @@ export type Said =
   | {type: 'mistaken'; count: number};
 
 const KEPT = 48;
+const ENDS_RECITATION: PhraseName[] = ['takbir', 'tasmi', 'salam'];
 /** The most words that are filled in between two heard ones. */
 const MOST_FILLED = 5;
 /** A word is changed when, heard this clearly, it falls this far under a perfect fit. */
@@ -24,6 +26,8 @@ const USUAL_SECONDS_PER_SOUND = 0.13;
 
 /** The words and phrases that the tracker has settled on. */
 export class Transcript {
+  /** The last word that he recited; null before the first, and after a takbir. */
+  place: WordId | null = null;
   /** His pace, as a running mean. */
   secondsPerSound = USUAL_SECONDS_PER_SOUND;
   /** Words since the place was last found afresh. */
@@ -69,13 +73,24 @@ export class Transcript {
     return false;
   }
 
-  addPhrase(visit: Visit): void {
+  add(run: readonly Visit[], move: Move): void {
+    const fresh = move === 'next' ? run : this.makeRoomFor(run);
+    if (move === 'phrase') {
+      fresh.forEach(visit => this.addPhrase(visit));
+    } else {
+      this.runLength = (move === 'far' ? 0 : this.runLength) + fresh.length;
+      this.addWords(fresh);
+    }
+  }
+
+  private addPhrase(visit: Visit): void {
     const name = phraseOf(visit.node)!;
     this.said.push({type: 'phrase', name, gap: this.gapBefore(visit)});
     this.push(visit);
+    this.place = ENDS_RECITATION.includes(name) ? null : this.place;
   }
 
-  addWords(run: readonly Visit[]): void {
+  private addWords(run: readonly Visit[]): void {
     for (const visit of run) {
       const gap = this.gapBefore(visit);
       for (const word of this.unheardBefore(visit)) {
@@ -94,7 +109,7 @@ export class Transcript {
       const right = !this.isChanged(visit);
       this.said.push({type: 'word', word: visit.node, right, gap});
       this.push(visit);
-      this.runLength++;
+      this.place = visit.node;
     }
   }
 
@@ -103,7 +118,7 @@ export class Transcript {
    * gives the part of the run that is new. A whole ayah that fitted stands: a
    * refrain was said where it was expected, whichever one he took it for.
    */
-  makeRoomFor(run: readonly Visit[]): Visit[] {
+  private makeRoomFor(run: readonly Visit[]): Visit[] {
     const {visits} = this;
     let cut = visits.length;
     while (
@@ -211,12 +226,6 @@ function longestStep(frames: readonly number[]): number {
 
 function middleOf({from, to}: Visit): number {
   return (from + to) / 2;
-}
-
-export function gainOf(run: readonly Visit[]): number {
-  return run.length === 0
-    ? 0
-    : run[run.length - 1].score - run[0].score + run[0].gain;
 }
 
 function fitsAsWell(held: readonly Visit[], run: readonly Visit[]): boolean {

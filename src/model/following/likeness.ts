@@ -16,30 +16,30 @@ const COMMON: Record<string, number> = {
 };
 
 const HEARD_RIGHT = 0.85;
-const HEARD_ALIKE = 0.3;
-const HEARD_OTHER = 0.05;
-const HEARD_OTHER_KIND = 0.01;
+const ALIKE_ODDS = 0.3;
+const OTHER_ODDS = 0.05;
+const OTHER_KIND_ODDS = 0.01;
 
-export const CHANCE = new Float32Array(SOUND_COUNT).fill(RARE);
+const CHANCE = new Float32Array(SOUND_COUNT).fill(RARE);
 for (const [symbols, chance] of Object.entries(COMMON)) {
   toSounds(symbols).forEach(sound => (CHANCE[sound] = chance));
 }
 
 const alike = ALIKE.map(toSounds);
 
-/** `HEARD_AS[heard][said]`: the chance of hearing one sound when another was said. */
-export const HEARD_AS = Array.from({length: SOUND_COUNT}, (_, heard) =>
+/** `ODDS[heard][said]`: how many times likelier than by chance one sound is heard for another. */
+export const ODDS = Array.from({length: SOUND_COUNT}, (_, heard) =>
   Float32Array.from({length: SOUND_COUNT}, (__, said) => {
     if (said === BLANK) {
       return 0;
     }
     if (said === heard) {
-      return HEARD_RIGHT;
+      return HEARD_RIGHT / CHANCE[heard];
     }
     if (alike.some(group => group.includes(heard) && group.includes(said))) {
-      return CHANCE[heard] * HEARD_ALIKE;
+      return ALIKE_ODDS;
     }
     const sameKind = isVowel(heard) === isVowel(said);
-    return CHANCE[heard] * (sameKind ? HEARD_OTHER : HEARD_OTHER_KIND);
+    return sameKind ? OTHER_ODDS : OTHER_KIND_ODDS;
   }),
 );

@@ -1,3 +1,4 @@
+import {spokenWordCount} from '../pronunciation';
 import {ayahOfWord, getAyah, getSurah, type Ayah, type WordId} from '../quran';
 
 export function ayahAround(word: WordId): Ayah {
@@ -22,4 +23,15 @@ export const FATIHA = {...surahAround(0), opening: getAyah(1).firstWord};
 
 export function wordsFrom(first: WordId, last: WordId): WordId[] {
   return Array.from({length: last - first + 1}, (_, i) => first + i);
+}
+
+/** Fewer words than three never settle a place. Each opening letter's name is one. */
+export function areThreeWords(first: WordId, last: WordId): boolean {
+  return (
+    last - first >= 2 ||
+    wordsFrom(first, last).reduce(
+      (sum, word) => sum + spokenWordCount(word),
+      0,
+    ) >= 3
+  );
 }

@@ -57,6 +57,49 @@ export function soundIndex(): SoundIndex {
   return index;
 }
 
+const LOOK_ALIKE = {sounds: 28, keys: 6, commonest: 600};
+
+/** Up to `most` other places that end as the text from `firstWord` to `place` does, the most alike first. */
+export function lookAlikesOf(
+  firstWord: WordId,
+  place: number,
+  most: number,
+): number[] {
+  const {sounds, wordStarts} = usualReading();
+  const {counts, last, earlier} = soundIndex();
+  const keys: {key: number; before: number}[] = [];
+  for (
+    let at = Math.max(wordStarts[firstWord], place - LOOK_ALIKE.sounds),
+      key = 0;
+    at <= place;
+    at++
+  ) {
+    const next = nextKey(key, sounds[at]);
+    if (
+      next !== key &&
+      counts[next] > 1 &&
+      counts[next] <= LOOK_ALIKE.commonest
+    ) {
+      keys.push({key: next, before: place - at});
+    }
+    key = next;
+  }
+  const shared = new Map<number, number>();
+  keys.sort((a, b) => counts[a.key] - counts[b.key]);
+  for (const {key, before} of keys.slice(0, LOOK_ALIKE.keys)) {
+    for (let other = last[key]; other > 0; other = earlier[other]) {
+      shared.set(other + before, (shared.get(other + before) ?? 0) + 1);
+    }
+  }
+  return [...shared.keys()]
+    .filter(
+      other =>
+        shared.get(other)! > 1 && other !== place && other < sounds.length,
+    )
+    .sort((a, b) => shared.get(b)! - shared.get(a)!)
+    .slice(0, most);
+}
+
 export function wordAt(place: number): WordId {
   return partOf(usualReading().wordStarts, place);
 }

@@ -130,7 +130,7 @@ export class PrayerFollower {
     return (
       lost !== before.lost ||
       silent !== before.silent ||
-      shared !== before.shared
+      shared.join() !== before.shared.join()
     );
   }
 

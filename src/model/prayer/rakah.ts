@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getAyah, type AyahId} from '../quran';
 
 const ayahRef = z.object({surah: z.int(), ayah: z.int()});
 
@@ -34,3 +35,8 @@ export type AyahRef = z.infer<typeof ayahRef>;
 export type Segment = z.infer<typeof segmentSchema>;
 export type Slip = z.infer<typeof slipSchema>;
 export type Rakah = z.infer<typeof rakahSchema>;
+
+export function refOf(id: AyahId): AyahRef {
+  const {surah, number} = getAyah(id);
+  return {surah, ayah: number};
+}

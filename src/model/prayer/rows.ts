@@ -1,8 +1,8 @@
 import {FATIHA, ayahAround} from '../following/places';
-import {ayahOfWord, getAyah, type AyahId} from '../quran';
+import {ayahOfWord, type AyahId} from '../quran';
 import {LONGEST_SKIP, type Course} from './course';
 import type {Night} from './night';
-import type {AyahRef, Rakah} from './rakah';
+import {refOf, type Rakah} from './rakah';
 import {ayahDueAfter, lastAyahOf, surahSpans, toSegment} from './spans';
 
 /** Many imams say al-Fatiha's basmala silently, so 1:2–7 make it complete. */
@@ -72,9 +72,4 @@ function holds({spans}: Course, ayah: AyahId): boolean {
   return spans.some(
     span => ayahOfWord(span.first) <= ayah && ayah <= lastAyahOf(span),
   );
-}
-
-function refOf(id: AyahId): AyahRef {
-  const {surah, number} = getAyah(id);
-  return {surah, ayah: number};
 }

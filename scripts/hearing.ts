@@ -1,13 +1,10 @@
 import {join} from 'node:path';
 import * as runtime from 'onnxruntime-node';
-import {readAudio} from '../../scripts/audio';
-import {createChecker} from '../../speech/checker';
-import {createRecogniser} from '../../speech/recogniser';
-import {
-  BLOCK_SAMPLES,
-  SAMPLE_RATE,
-  type Frame,
-} from '../../src/model/audio/frame';
+import {readAudio} from './audio';
+import {createChecker} from '../speech/checker';
+import {createRecogniser} from '../speech/recogniser';
+import {BLOCK_SAMPLES, SAMPLE_RATE, type Frame} from '../src/model/audio/frame';
+import type {FrameStream} from '../src/ports/Recogniser';
 
 export type Model = 'listener' | 'checker';
 
@@ -18,20 +15,24 @@ export interface HeardBlock {
   at: number;
 }
 
-const WEIGHTS = join(__dirname, '../../speech/weights');
+const WEIGHTS = join(__dirname, '../speech/weights');
 const recogniser = createRecogniser(runtime, async () =>
   join(WEIGHTS, 'listener.onnx'),
 );
 const checker = createChecker(runtime);
+
+export function openModel(model: Model): Promise<FrameStream> {
+  return model === 'listener'
+    ? recogniser.open()
+    : checker.open(join(WEIGHTS, 'checker.onnx'));
+}
 
 /** Plays recordings, one after another, to a model in the app's own block size. */
 export async function* hearFiles(
   files: readonly string[],
   model: Model = 'listener',
 ): AsyncGenerator<HeardBlock> {
-  const stream = await (model === 'listener'
-    ? recogniser.open()
-    : checker.open(join(WEIGHTS, 'checker.onnx')));
+  const stream = await openModel(model);
   let fed = 0;
   for (const file of files) {
     for await (const block of readAudio(file, BLOCK_SAMPLES)) {

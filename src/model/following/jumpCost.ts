@@ -1,0 +1,60 @@
+import {framesIn} from '../audio/frame';
+import type {History} from './History';
+import {ayahAround, surahAround} from './places';
+import {phraseOf} from './PrayerGraph';
+import type {Trail} from './Trail';
+import type {Transcript} from './Transcript';
+
+/** In the unit of `HeardSound.gains`: three clear words are worth about 35. */
+export const JUMP = {
+  whileSearching: 17,
+  nearby: 15,
+  away: 28,
+  ayahOpening: -3,
+  surahAfterBasmala: -5,
+  perSoundOfTalk: 1,
+};
+const NEARBY_WORDS = 60;
+/** A place found fewer words ago than this may still be the wrong one. */
+const YOUNG_RUN = 6;
+const TALK = {sounds: 40, forgiven: 6, endedBy: framesIn(3)};
+
+/** How unlikely it is that the recitation went to the trail's place. */
+export function jumpCost(
+  trail: Trail,
+  transcript: Transcript,
+  history: History,
+): number {
+  const {place, last, runLength} = transcript;
+  const ayah = ayahAround(trail.firstWord);
+  const afterBasmala = last && phraseOf(last.node) === 'basmala';
+  const opening =
+    (ayah.firstWord === trail.firstWord ? JUMP.ayahOpening : 0) +
+    (ayah.number === 1 && afterBasmala ? JUMP.surahAfterBasmala : 0);
+  if (place !== null && Math.abs(trail.word - place) < NEARBY_WORDS) {
+    return JUMP.nearby + opening;
+  }
+  const isSearching =
+    place === null ||
+    runLength < YOUNG_RUN ||
+    place === surahAround(place).last;
+  const talk = talkBefore(trail.from, last?.to ?? 0, history);
+  return (
+    (isSearching ? JUMP.whileSearching : JUMP.away) +
+    opening +
+    talk * JUMP.perSoundOfTalk
+  );
+}
+
+/** Quran that follows clear speech which isn't Quran is likely a du'a's quotation. */
+function talkBefore(to: number, settled: number, history: History): number {
+  const earliest = Math.max(history.oldest, settled, to - TALK.sounds);
+  let from = to;
+  while (
+    from > earliest &&
+    history.at(from).frame - history.at(from - 1).frame < TALK.endedBy
+  ) {
+    from--;
+  }
+  return Math.max(0, history.clearCount(from, to) - TALK.forgiven);
+}

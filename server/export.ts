@@ -1,12 +1,12 @@
-import {createHash} from 'node:crypto';
 import {createReadStream, createWriteStream} from 'node:fs';
 import {appendFile, mkdir, readdir, stat, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
+import {dirname, join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {SAMPLE_RATE} from '../src/model/audio/frame';
 import {BYTES_PER_SAMPLE} from '../src/model/audio/pcm';
 import {runCommand} from './command';
 import {openDatabase} from './database/database';
+import {exportName, voiceOf} from './exportName';
 import {readSettings} from './settings';
 import {AudioFolder} from './uploads/AudioFolder';
 import type {UploadFields} from './uploads/form';
@@ -32,26 +32,15 @@ async function exportRecording(
   source: string,
   target: string,
 ): Promise<object> {
-  // Training needs to tell voices apart, but must not hold the key to deleting them.
-  const voice = createHash('sha256')
-    .update(`voice ${row.installId}`)
-    .digest('hex')
-    .slice(0, 16);
-  const audio = `${voice}/${row.remoteKey}.wav`;
   const samples = Math.floor(row.bytes / BYTES_PER_SAMPLE);
-  await mkdir(join(target, voice), {recursive: true});
+  const seconds = samples / SAMPLE_RATE;
+  const audio = exportName(row, seconds);
+  await mkdir(dirname(join(target, audio)), {recursive: true});
   const wav = createWriteStream(join(target, audio));
   wav.write(wavHeader(samples));
   await pipeline(createReadStream(source), wav);
   const {passages, recognisedText: text, phoneModel} = row;
-  return {
-    audio,
-    voice,
-    seconds: samples / SAMPLE_RATE,
-    passages,
-    text,
-    phoneModel,
-  };
+  return {audio, voice: voiceOf(row), seconds, passages, text, phoneModel};
 }
 
 runCommand(async () => {

@@ -1,3 +1,4 @@
+import {maxHeaderSize} from 'node:http';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {
   type FastifyError,
@@ -77,6 +78,8 @@ export async function createHttp(options: {
     logger: {level: options.logLevel, serializers},
     logController: new AnonymousLog(),
     trustProxy: options.trustProxy,
+    // A key of any length reaches its route, which refuses it by name.
+    routerOptions: {maxParamLength: maxHeaderSize},
     connectionTimeout: LIMITS.idleSeconds * 1000,
     requestTimeout: LIMITS.requestHours * 3_600_000,
     // An upload may take an hour. The app sends a broken one again.

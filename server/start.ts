@@ -48,7 +48,7 @@ export async function startServer(
   const sweeper = setInterval(() => store.sweep(), SWEEP_EVERY_MS);
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
-    await ledger.close();
+    await store.close();
   });
 
   app.get('/health', async () => {

@@ -4,10 +4,13 @@ import type {AudioFolder} from './AudioFolder';
 import type {UploadForm} from './form';
 import type {Ledger} from './Ledger';
 
+type Outcome = 'created' | 'replaced';
+
 /** Keeps the folder and the database in step, whichever of them or of the servers dies. */
 export class UploadStore {
   /** Files of failed uploads, remembered until the database can be told. */
   private readonly abandoned = new Set<string>();
+  private readonly underWay = new Set<Promise<Outcome>>();
 
   constructor(
     private readonly ledger: Ledger,
@@ -16,23 +19,10 @@ export class UploadStore {
   ) {}
 
   /** Resolves once the audio and its row are both durable. */
-  async put(
-    {audio, ...form}: UploadForm,
-    beganAt: number,
-  ): Promise<'created' | 'replaced'> {
-    const arrival = {...form, file: randomUUID(), beganAt};
-    try {
-      await this.ledger.admit(arrival);
-      const bytes = await this.folder.write(arrival.file, audio);
-      const replaced = await this.ledger.keep(arrival, bytes);
-      await this.remove(replaced).catch(this.onSweepFailed);
-      return replaced.length > 0 ? 'replaced' : 'created';
-    } catch (error) {
-      // A commit that seemed to fail may have gone through. Only the ledger can say.
-      this.abandoned.add(arrival.file);
-      await this.sweep();
-      throw error;
-    }
+  put(form: UploadForm, beganAt: number): Promise<Outcome> {
+    const put = this.receive(form, beganAt);
+    this.underWay.add(put);
+    return put.finally(() => this.underWay.delete(put));
   }
 
   /** Resolves once the install's rows and files are gone. */
@@ -60,6 +50,31 @@ export class UploadStore {
     await this.ledger.check().catch(() => {
       throw new Refusal(503, "The database can't be reached.");
     });
+  }
+
+  /** Lets the uploads that were broken off remove their files first. */
+  async close(): Promise<void> {
+    await Promise.allSettled(this.underWay);
+    await this.ledger.close();
+  }
+
+  private async receive(
+    {audio, ...form}: UploadForm,
+    beganAt: number,
+  ): Promise<Outcome> {
+    const arrival = {...form, file: randomUUID(), beganAt};
+    try {
+      await this.ledger.admit(arrival);
+      const bytes = await this.folder.write(arrival.file, audio);
+      const replaced = await this.ledger.keep(arrival, bytes);
+      await this.remove(replaced).catch(this.onSweepFailed);
+      return replaced.length > 0 ? 'replaced' : 'created';
+    } catch (error) {
+      // A commit that seemed to fail may have gone through. Only the ledger can say.
+      this.abandoned.add(arrival.file);
+      await this.sweep();
+      throw error;
+    }
   }
 
   private async remove(files: string[]): Promise<void> {

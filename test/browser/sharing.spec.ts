@@ -2,6 +2,7 @@ import {FRAME_SAMPLES} from '../../src/model/audio/frame';
 import {ayahId, ayahText} from '../../src/model/quran';
 import {Script} from '../standins/script';
 import {expect, test} from './backend';
+import {holdToStop, startListening} from './prayerScreens';
 import type {Masma} from './support';
 
 function aRakah(script: Script, passage: string) {
@@ -16,10 +17,9 @@ function aRakah(script: Script, passage: string) {
 }
 
 async function follow(app: Masma, script: Script) {
-  await app.tab('Prayer');
-  await app.press('Start listening');
+  await startListening(app);
   await app.say(script);
-  await app.page.getByRole('button', {name: 'Hold to stop'}).press('Enter');
+  await holdToStop(app);
   await app.press('Back');
 }
 

@@ -1,8 +1,9 @@
 import {cpSync, readFileSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
+import {exportName} from '../../server/exportName';
 import {readSettings} from '../../server/settings';
 import {type Instance, Site} from './support/site';
-import {clientOf} from './support/uploads';
+import {anUpload, clientOf, halfSent} from './support/uploads';
 
 /** Two uploads, a deletion and an upload cut off by a kill, as 1.0.0 left them. Never regenerate it. */
 const FIXTURE = join(__dirname, 'fixtures/1.0.0');
@@ -89,7 +90,7 @@ describe("release 1.0.0's data", () => {
     });
     const [first, second] = manifestOf('out');
     expect(first).toEqual({
-      audio: `${first.voice}/aaaaaaaa-0000-4000-8000-000000000001.wav`,
+      audio: `ordinary/shared/112001-112001.${first.voice}.aaaaaaaa-0000-4000-8000-000000000001.wav`,
       voice: expect.stringMatching(/^[0-9a-f]{16}$/),
       seconds: 0.1,
       passages: [{surah: 112, fromAyah: 1, toAyah: 1}],
@@ -97,6 +98,7 @@ describe("release 1.0.0's data", () => {
       phoneModel: 'Pixel 8',
     });
     expect(second).toMatchObject({seconds: 0.05, phoneModel: 'iPhone 13'});
+    expect(second.audio).toContain('/001002-001002+103001-103001.');
     expect(second.voice).not.toBe(first.voice);
 
     const wav = readExport('out', first.audio);
@@ -128,6 +130,16 @@ describe("release 1.0.0's data", () => {
   });
 });
 
-it('stops cleanly on SIGTERM', async () => {
+it('exports apart what is too long for training or for a file name', () => {
+  const upload = anUpload();
+  const night = {...upload, passages: Array(40).fill(upload.passages[0])};
+  expect(exportName(upload, 301)).toMatch(/^long\//);
+  expect(exportName(night, 60)).toMatch(/^long\//);
+});
+
+it("stops on SIGTERM in the middle of an upload, and removes that upload's file", async () => {
+  const before = site.files();
+  await halfSent(site, server);
   expect(await server.kill('SIGTERM')).toBe(0);
+  expect(site.files()).toEqual(before);
 });

@@ -4,22 +4,14 @@ import {type Instance, Site} from './support/site';
 import {
   anUpload,
   clientOf,
+  halfSent,
   send,
-  slowUpload,
   type TestUpload,
 } from './support/uploads';
 
 let site: Site;
 
 afterEach(() => site.destroy());
-
-async function halfSent(server: Instance, upload = anUpload()) {
-  const before = site.files().length;
-  const slow = await slowUpload(server, upload);
-  await slow.sendUpTo(150_000);
-  await eventually(() => expect(site.files()).toHaveLength(before + 1));
-  return slow;
-}
 
 /** Eight phones send without a pause, so that the kill finds uploads at every stage. */
 async function uploadUntilKilled(
@@ -66,7 +58,7 @@ async function expectNothingLostOrLeft({
 it('loses no acknowledged upload and leaves no orphan when the server is killed', async () => {
   site = await Site.create();
   const server = await site.start();
-  const cutOff = await halfSent(server);
+  const cutOff = await halfSent(site, server);
   const uploads = await uploadUntilKilled(server, () => server.kill());
   expect(await cutOff.answer).toEqual({});
   expect(await site.orphans()).not.toEqual([]);
@@ -80,8 +72,8 @@ it("clears up after a killed instance, and leaves a living one's upload alone", 
   site = await Site.create();
   const [doomed, living] = await Promise.all([site.start(), site.start()]);
   const upload = anUpload();
-  await halfSent(doomed);
-  const slow = await halfSent(living, upload);
+  await halfSent(site, doomed);
+  const slow = await halfSent(site, living, upload);
   await doomed.kill();
   await eventually(() => expect(site.files()).toHaveLength(1));
 
@@ -100,7 +92,7 @@ withOwnCluster(
     site = new Site(cluster);
     await cluster.start();
     const server = await site.start();
-    const cutOff = await halfSent(server);
+    const cutOff = await halfSent(site, server);
     const uploads = await uploadUntilKilled(server, () => cluster.kill());
 
     expect((await cutOff.finish()).status).toBe(503);

@@ -8,9 +8,9 @@ import {
   anUpload,
   clientOf,
   formOf,
+  halfSent,
   send,
   slowUpload,
-  type TestUpload,
 } from './support/uploads';
 
 let site: Site;
@@ -43,14 +43,6 @@ async function put(key: string, init: RequestInit) {
     ...init,
   });
   return {status: response.status, body: await response.text()};
-}
-
-async function halfSent(upload: TestUpload, to = server) {
-  const before = site.files().length;
-  const slow = await slowUpload(to, upload);
-  await slow.sendUpTo(150_000);
-  await eventually(() => expect(site.files()).toHaveLength(before + 1));
-  return slow;
 }
 
 describe('PUT /uploads/{remoteKey}', () => {
@@ -88,7 +80,11 @@ describe('PUT /uploads/{remoteKey}', () => {
 
   it("can't overwrite another install's upload, even one that overtakes it", async () => {
     const first = anUpload();
-    const late = await halfSent(anUpload({remoteKey: first.remoteKey}));
+    const late = await halfSent(
+      site,
+      server,
+      anUpload({remoteKey: first.remoteKey}),
+    );
     await send(second, first);
     expect((await late.finish()).status).toBe(409);
     await expect(
@@ -104,7 +100,7 @@ describe('PUT /uploads/{remoteKey}', () => {
   it('keeps the stored copy, and no other file, when a repeat breaks off', async () => {
     const upload = anUpload();
     await send(server, upload);
-    (await halfSent(upload)).hangUp();
+    (await halfSent(site, server, upload)).hangUp();
     await eventually(() => expect(site.files()).toHaveLength(1));
     expect((await site.uploads())[0].audio.equals(upload.audio)).toBe(true);
   });
@@ -194,9 +190,16 @@ describe('a bad upload is refused by name and leaves no file', () => {
     await expectRefusal(put(randomUUID(), {body}), status, name);
   });
 
-  it.each(['recording-1', '..%2F..%2Fengine.onnx'])('the key %s', async key => {
-    await expectRefusal(put(key, {body: formOf(anUpload())}), 400, 'remoteKey');
-  });
+  it.each(['recording-1', '..%2F..%2Fengine.onnx', 'k'.repeat(101)])(
+    'the key %s',
+    async key => {
+      await expectRefusal(
+        put(key, {body: formOf(anUpload())}),
+        400,
+        'remoteKey',
+      );
+    },
+  );
 
   it("a body that isn't a form", async () => {
     const init = {body: '{}', headers: {'content-type': 'application/json'}};
@@ -247,7 +250,7 @@ describe('limits', () => {
       LIMITS.installBytes - 500_000,
     ]);
     const fits = anUpload({installId});
-    const arriving = await halfSent(fits);
+    const arriving = await halfSent(site, server, fits);
     await expect(send(second, anUpload({installId}))).rejects.toThrow(
       /413.*one install/,
     );
@@ -276,7 +279,7 @@ describe('DELETE /uploads', () => {
 
   it('wins against an upload whose audio is arriving at another instance', async () => {
     const upload = anUpload();
-    const arriving = await halfSent(upload);
+    const arriving = await halfSent(site, server, upload);
     await deleteAll(upload.installId);
     expect(site.files()).toEqual([]);
     expect((await arriving.finish()).status).toBe(410);

@@ -2,8 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
-import {Dialog} from '../common/Dialog';
-import {SwitchRow} from '../common/Switch';
+import {Dialog, SwitchRow} from '../common';
 
 /** Agreeing shows what will be sent. Withdrawing takes one tap. */
 export function ConsentRows(): ReactElement {

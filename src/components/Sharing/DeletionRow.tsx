@@ -5,9 +5,7 @@ import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
 import {useFormat} from '../../i18n';
 import {useTheme} from '../../theme';
-import {Banner} from '../common/Banner';
-import {Dialog} from '../common/Dialog';
-import {Row} from '../common/Row';
+import {Banner, Dialog, Row} from '../common';
 
 export function DeletionRow(): ReactElement {
   const {t} = useTranslation(['sharing', 'common']);

@@ -3,10 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
 import {useFormat} from '../../i18n';
-import {IconButton} from '../common/IconButton';
-import {Ring} from '../common/Ring';
-import {Row, type RowProps} from '../common/Row';
-import {Section} from '../common/Section';
+import {IconButton, Ring, Row, type RowProps, Section} from '../common';
 
 const LOOKS = {
   absent: {icon: 'cloud-off-outline', tone: 'neutral'},

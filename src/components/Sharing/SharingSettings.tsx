@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts';
-import {Row} from '../common/Row';
-import {Section} from '../common/Section';
+import {Row, Section} from '../common';
 import {ConsentRows} from './ConsentRows';
 import {DeletionRow} from './DeletionRow';
 

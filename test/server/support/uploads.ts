@@ -1,7 +1,10 @@
+import assert from 'node:assert';
 import {randomBytes, randomUUID} from 'node:crypto';
 import {request} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {createBackend} from '../../../server/client';
+import {eventually} from './eventually';
+import type {Site} from './site';
 
 export function anUpload(changes: object = {}) {
   return {
@@ -81,4 +84,17 @@ export async function slowUpload(
     finish: () => put.end(body.subarray(sent)) && answer,
     hangUp: () => put.destroy(),
   };
+}
+
+/** A slow upload whose audio the server has begun to write. */
+export async function halfSent(
+  site: Site,
+  server: Server,
+  upload = anUpload(),
+) {
+  const before = site.files().length;
+  const slow = await slowUpload(server, upload);
+  await slow.sendUpTo(upload.audio.length / 2);
+  await eventually(() => assert.equal(site.files().length, before + 1));
+  return slow;
 }

@@ -5,7 +5,7 @@ import {
 } from '../../src/model/memorisation/SecondPass';
 import {beginSession} from '../../src/model/memorisation/session';
 import {wordKey} from '../../src/model/quran';
-import type {HeardBlock, Model} from './hearing';
+import type {HeardBlock, Model} from '../../scripts/hearing';
 import type {Job} from './jobs';
 
 /** Tests a recording as the app would, with blocking off, and gives each judged word's colour. */

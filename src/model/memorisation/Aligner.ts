@@ -1,7 +1,7 @@
 import {framesIn} from '../audio/frame';
 import {Beam, type Visit} from '../following/Beam';
 import {History} from '../following/History';
-import {Locator, worthOf} from '../following/Locator';
+import {Locator} from '../following/Locator';
 import type {HeardSound} from '../following/SoundPicker';
 import type {Trail} from '../following/Trail';
 import {surahAround} from '../following/places';
@@ -41,7 +41,8 @@ const MISFIT = {sounds: 12, gain: 12};
 const RECOGNISED_GAIN = T.recognised ?? 3.5;
 const LEAN = T.lean ?? 1.5;
 const BREATH = framesIn(0.4);
-const JUMP = {cost: T.jump ?? 22, lead: 4, words: 3};
+/** What a far place costs, in the range and outside it. It needs more sounds than one wrong word has. */
+const JUMP = {inside: 20, outside: 26, sounds: 22};
 
 function isRecognised({node, gain}: Visit): boolean {
   return kindOf(node) === 'word' && gain > RECOGNISED_GAIN;
@@ -141,30 +142,19 @@ export class Aligner {
 
   /** A place beyond the graph's reach that explains the latest sounds far better. */
   private betterPlace(): Trail | null {
-    const searching = this.fitsBadly();
+    const searching = this.history.misfitOfLast(MISFIT.sounds) > MISFIT.gain;
     if (searching) {
       this.locator ??= new Locator(this.history, ({word}) =>
         word >= this.range.first && word <= this.range.last
-          ? JUMP.cost - JUMP.lead
-          : JUMP.cost,
+          ? JUMP.inside
+          : JUMP.outside,
       );
     }
     this.locator?.hear(searching);
-    const [best, second] = this.locator?.candidates ?? [];
-    const isSure =
-      best &&
-      best.trail.fall <= 1 &&
-      worthOf(best) > this.beam.leader!.score &&
-      (!second || worthOf(best) - worthOf(second) >= JUMP.lead) &&
-      best.trail.word - best.trail.firstWord + 1 >= JUMP.words;
-    return isSure ? best.trail : null;
-  }
-
-  private fitsBadly(): boolean {
-    const {history} = this;
-    const from = Math.max(0, history.count - MISFIT.sounds);
-    const gain = history.scoreBefore(history.count) - history.scoreBefore(from);
-    return history.fullGain(from, history.count) - gain > MISFIT.gain;
+    const trail = this.locator?.found();
+    return trail && this.history.count - trail.from >= JUMP.sounds
+      ? trail
+      : null;
   }
 
   private follow({firstWord, word, from, score, gain}: Trail): void {

@@ -37,8 +37,8 @@ const COST = {
   /** To the opening of an ayah, from two before this one to three after it. */
   ayahs: [8, 6, 5, 9, 11, 12],
   startOver: 8,
-  /** To the awaited word and those before it, from anywhere. */
-  home: [3, 6, 7, 8],
+  /** From anywhere to the awaited word, the three before it and the four after. */
+  home: [8, 7, 6, 3, 8, 9, 10, 11],
   homeAyah: 6,
   /** People draw breath before they go back or try again. */
   backInOneBreath: 5,
@@ -128,7 +128,7 @@ export class RecitationGraph implements Graph {
   private homewards(): Arc[] {
     const {home, range} = this;
     return toWordsWithin(range, [
-      ...COST.home.map((cost, i) => ({to: home - i, cost})),
+      ...COST.home.map((cost, i) => ({to: home - 3 + i, cost})),
       {to: ayahAround(home).firstWord, cost: COST.homeAyah},
       {to: range.first, cost: COST.startOver},
     ]);

@@ -1,10 +1,12 @@
 import {createI18n} from '../i18n/createI18n';
 import type {Ports} from '../ports';
 import {createSettings} from '../stores/settings';
+import {createChecks} from './checks';
 import {createEngine} from './engine/engine';
 import {createListening} from './listening';
 import {createPrayer} from './prayer';
 import {createKhatmas} from './prayer/khatmas';
+import {createRecitation} from './recitation';
 import {createRecordings} from './recording';
 import {createRecords} from './records';
 import {createConsent} from './sharing/consent';
@@ -52,6 +54,21 @@ function createServices(ports: Ports) {
     device,
     source: backend?.engine ?? null,
   });
+  const checks = createChecks({
+    ...ports,
+    engine,
+    listening,
+    records,
+    recordings,
+    i18n,
+  });
+  const recitation = createRecitation({
+    documents,
+    listening,
+    records,
+    recordings,
+    checks,
+  });
 
   return {
     device,
@@ -68,23 +85,28 @@ function createServices(ports: Ports) {
     prayer,
     sharing,
     engine,
+    checks,
+    recitation,
   };
 }
 
 async function load(services: Services): Promise<Services> {
-  const {settings, consent, records, khatmas, engine, sharing, prayer} =
-    services;
+  const {settings, consent, records, engine, sharing} = services;
+  const {khatmas, prayer, recitation, checks} = services;
   await Promise.all([
     settings.load(),
     consent.load(),
     records.load(),
     khatmas.load(),
     engine.load(),
+    recitation.load(),
   ]);
   // The queue is read before a prayer that was cut short is recovered, which may join it.
   await sharing.load();
   // Recovery reads the whole record, so the first screen does not wait for it.
   prayer.recover();
+  checks.resume();
+  recitation.recover();
   return services;
 }
 

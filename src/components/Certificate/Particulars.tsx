@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../i18n';
+import type {Summary} from '../../model/memorisation/score';
+import type {RecitationSession} from '../../model/memorisation/session';
+import {ayahOfWord} from '../../model/quran';
+import {spacing} from '../../theme';
+import {Disclaimer, Row} from '../common';
+
+interface ParticularsProps {
+  session: RecitationSession;
+  summary: Summary;
+}
+
+/** What the page's colours don't show: how far the student came, the words put right, and the notes. */
+export function Particulars({
+  session: {id, results},
+  summary: {complete, reached, total},
+}: ParticularsProps): ReactElement {
+  const {t} = useTranslation('recite');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const putRight = results.filter(
+    ({retried, status}) => retried && status === 'green',
+  );
+  const notes = results.reduce(
+    (sum, {tajweedNotes}) => sum + tajweedNotes.length,
+    0,
+  );
+  return (
+    <View style={styles.particulars}>
+      <View style={styles.rows}>
+        {!complete && reached !== null && (
+          <Row
+            icon="flag-outline"
+            tone="info"
+            title={t('certificate.reached', {
+              ayah: format.ayah(ayahOfWord(reached)),
+            })}
+            detail={t('certificate.reachedHelp', {
+              judged: results.length,
+              total,
+            })}
+          />
+        )}
+        {putRight.length > 0 && (
+          <Row
+            icon="replay"
+            title={t('certificate.putRight', {count: putRight.length})}
+            detail={t('certificate.putRightHelp')}
+            onPress={() =>
+              navigation.navigate('MistakeReview', {
+                id,
+                word: putRight[0].wordId,
+              })
+            }
+          />
+        )}
+        {notes > 0 && (
+          <Row
+            icon="book-education-outline"
+            title={t('certificate.notes', {count: notes})}
+            detail={t('certificate.notesHelp')}
+            onPress={() =>
+              navigation.navigate('MistakeReview', {id, through: 'notes'})
+            }
+          />
+        )}
+        <Row
+          icon="text-search"
+          title={t('certificate.everyWord')}
+          detail={t('certificate.everyWordHelp')}
+          onPress={() =>
+            navigation.navigate('MistakeReview', {id, through: 'words'})
+          }
+        />
+      </View>
+      <Disclaimer />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  particulars: {gap: spacing.lg},
+  rows: {gap: spacing.sm},
+});

@@ -17,7 +17,8 @@ export interface Backend {
 
 /** The real server, on a database of its own. Launch the app with `backend: 'real'`. */
 export const test = base.extend<{backend: Backend}>({
-  backend: async ({context, baseURL}, provide) => {
+  backend: async ({context, baseURL}, provide, testInfo) => {
+    testInfo.slow();
     const site = await Site.create();
     try {
       const backend: Backend = {

@@ -3,6 +3,7 @@ import {ayahId, ayahText} from '../../src/model/quran';
 import {Script} from '../standins/script';
 import {expect, test} from './backend';
 import {holdToStop, startListening} from './prayerScreens';
+import {chosen, engineIsReady, startReciting} from './reciteScreens';
 import type {Masma} from './support';
 
 function aRakah(script: Script, passage: string) {
@@ -80,32 +81,38 @@ test('a prayer is sent with consent, and can be taken back', async ({
   ]);
 });
 
-test('after "No, thanks", a whole prayer makes no request but the engine\'s', async ({
+test('after "No, thanks", a prayer and a checked recitation make no request but the engine\'s', async ({
   app,
   page,
   backend,
 }) => {
+  backend.serveRealEngine();
   await app.open({
     consent: 'unasked',
     sampled: true,
     backend: 'real',
+    checker: 'real',
     network: 'wifi',
+    seed: chosen('112:1-4'),
   });
   await app.press('No, thanks');
   await follow(
     app,
     aRakah(aRakah(new Script(), '112:1-4'), '108:1-3').say('salam'),
   );
-  await app.press('Settings');
-  await expect(page.getByText('Ready', {exact: true})).toBeVisible();
+  expect(
+    await page.evaluate(() => window.rehearsal.ports.files.list('recordings')),
+  ).toEqual([]);
 
+  await engineIsReady(app);
+  await startReciting(app);
+  await app.say(new Script().pause(1).recite('112:1-4').pause(2));
+  await page.getByText('Checked twice').waitFor();
   expect([...new Set(backend.requests)]).toEqual([
     'GET /api/engine',
     expect.stringMatching(/^GET \/api\/engine\/[0-9a-f]{64}$/),
   ]);
-  expect(
-    await page.evaluate(() => window.rehearsal.ports.files.list('recordings')),
-  ).toEqual([]);
+  expect(await app.stored()).not.toHaveProperty('uploads');
 });
 
 test('the engine downloads on Wi-Fi with its progress in Settings, and resumes', async ({

@@ -5,13 +5,8 @@ import {
   MISSED,
   type Verdict,
 } from '../../src/model/memorisation/result';
-import {
-  beginSession,
-  type RecitationSession,
-} from '../../src/model/memorisation/session';
 import {ayahId, ayahText, getAyah, wordText} from '../../src/model/quran';
 import type {Session} from '../../src/model/records/entry';
-import type {PrayerSession} from '../../src/model/records/prayerSession';
 import {createListening} from '../../src/services/listening';
 import {createRecordings, recordingPath} from '../../src/services/recording';
 import {createRecords} from '../../src/services/records';
@@ -26,6 +21,7 @@ import {createDocuments} from '../../src/services/storage';
 import {type Behaviour, TIMEOUT_MS} from '../standins/backend';
 import {settle} from '../standins/microphone';
 import {afterKill, createFakePorts} from '../standins/ports';
+import * as sessions from '../standins/sessions';
 
 const YES = {agreed: true, childAgreed: false};
 const WITH_CHILD = {agreed: true, childAgreed: true};
@@ -46,46 +42,19 @@ function begunNow() {
   };
 }
 
-function aRecitation(isChild = false, verdicts = [MATCHED]): RecitationSession {
-  const setup = {
-    surah: 112,
-    fromAyah: 1,
-    toAyah: 4,
-    blockUntilCorrected: false,
+function aRecitation(isChild = false, verdicts = [MATCHED]) {
+  const session = sessions.aRecitation('', '112:1-4', [], {
+    ...begunNow(),
     isChild,
-  };
-  return {
-    ...beginSession({...setup, strictness: 'normal'}, begunNow()),
-    state: 'final',
-    results: verdicts.map((verdict, i) => ({
-      ...verdict,
-      wordId: FIRST_WORD + i,
-      retried: false,
-      tajweedNotes: [],
-    })),
-  };
+  });
+  const results = verdicts.map((verdict, i) => ({
+    ...session.results[i],
+    ...verdict,
+  }));
+  return {...session, results};
 }
 
-function aPrayer(): PrayerSession {
-  const segments = [{surah: 103, fromAyah: 1, toAyah: 2}];
-  const uneventful = {
-    offTrackEvents: 0,
-    slips: [],
-    silent: false,
-    joinedLate: false,
-    passedOver: [],
-  };
-  return {
-    ...begunNow(),
-    state: 'final',
-    endedAt: new Date().toISOString(),
-    rakahs: [{index: 1, fatihaComplete: true, segments, ...uneventful}],
-    khatmaId: null,
-    khatmaUpdate: null,
-    uploaded: false,
-    recovered: false,
-  };
-}
+const aPrayer = () => sessions.aPrayer('', ['103:1-2'], begunNow());
 
 async function launch(ports = createFakePorts(), random = () => 0) {
   const client = ports.backend.uploads;

@@ -100,6 +100,7 @@ export async function viteConfig(
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
+        checks: {bundlerTimings: false},
         input: ['index.html', 'app.html'].map(page => resolve(__dirname, page)),
       },
     },

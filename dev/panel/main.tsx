@@ -1,7 +1,7 @@
 /** The rehearsal page: the app in a phone-sized frame, beside the panel that plays to it. */
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {createRoot} from 'react-dom/client';
-import Mark from '../../src/assets/mark.svg';
+import mark from '../../src/assets/mark.svg?url';
 import type {Rehearsal} from '../rehearsal/createRehearsal';
 import {Choice} from './controls';
 import {PhoneControls} from './PhoneControls';
@@ -31,6 +31,7 @@ function RehearsalPage(): ReactElement {
 
   return (
     <>
+      <link rel="icon" href={mark} />
       <iframe
         ref={frame}
         title="Masma"
@@ -42,7 +43,7 @@ function RehearsalPage(): ReactElement {
       />
       <aside aria-label="Rehearsal">
         <header>
-          <Mark width={44} height={44} />
+          <img src={mark} alt="" width={44} height={44} />
           <div>
             <h1>Rehearsal</h1>
             <p>

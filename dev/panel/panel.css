@@ -165,6 +165,13 @@ button,
   color: #ff8a80;
 }
 
+@media (min-width: 960px) {
+  iframe[width='390'] {
+    position: sticky;
+    top: 16px;
+  }
+}
+
 /* On a phone's own browser the app fills the screen, and the panel lies below it. */
 @media (max-width: 500px), (max-height: 500px) {
   #page {

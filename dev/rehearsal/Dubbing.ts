@@ -55,6 +55,11 @@ export class Dubbing {
     });
   }
 
+  /** Frees what was kept for the second pass. */
+  forget(): void {
+    this.remembered.clear();
+  }
+
   checked(stream: FrameStream): FrameStream {
     return dub(stream, audio => this.remembered.get(audio.join()));
   }

@@ -3,6 +3,7 @@ import {
   hasRecordings,
   NO_RECORDINGS,
 } from '../support/recordings';
+import {chosen, engineIsReady} from './reciteScreens';
 import {expect, test, type Launch, type Masma} from './support';
 
 /** Opens the rehearsal page, and gives the phone in it, on the Prayer tab. */
@@ -38,6 +39,27 @@ test('a scripted prayer is followed on a computer without a microphone', async (
     /Al-Mulk 1–4.*Skipped Al-Mulk 3/s,
     /Al-Mulk 5–7/,
   ]);
+});
+
+test('a scripted student keeps his score when the real models are loaded', async ({
+  app,
+  page,
+}) => {
+  const phone = await rehearse(app, {
+    recogniser: 'real',
+    checker: 'real',
+    backend: 'standin',
+    network: 'wifi',
+    microphone: 'quiet',
+    seed: chosen('112:1-4'),
+  });
+  await engineIsReady(app);
+  await app.press(/Scripted student/);
+  await phone.getByRole('tab', {name: 'Recite'}).click();
+  await phone.getByRole('button', {name: 'Start reciting'}).click();
+
+  await expect(phone.getByText('Checked twice')).toBeVisible({timeout: 60_000});
+  await expect(phone.getByRole('progressbar')).toHaveText('93%');
 });
 
 test("a file that isn't audio is named", async ({app, page}) => {

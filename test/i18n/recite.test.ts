@@ -41,7 +41,7 @@ test.each(LANGUAGES)(
 test('letters are called by their names', () => {
   const reason = {code: 'wrongLetter', expected: 'ع', heard: 'ء'} as const;
   expect(reasonText(inLanguage('en'), reason)).toBe(
-    'The ‘ayn (ع) was heard as hamza (ء).',
+    'The ‘ayn\u00a0(ع) was heard as hamza\u00a0(ء).',
   );
   expect(reasonText(inLanguage('ar'), reason)).toBe('سُمعت الهمزة بدل العين.');
   expect(

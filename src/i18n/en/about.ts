@@ -42,7 +42,7 @@ export default {
       },
       phone: {
         title: 'What stays on your phone',
-        body: 'Your record, khatma and settings, and the audio of your recitations, which the second check needs. A prayer’s audio is saved only if this phone sends recordings. Audio is kept out of the system’s cloud backup, and deleting a session deletes its audio.',
+        body: 'Your record, khatma and settings, and the audio of your recitations, which the second check needs. A prayer’s audio is saved only if this phone sends recordings, and only until it is sent. Audio is kept out of the system’s cloud backup, and deleting a session deletes its audio.',
       },
       sent: {
         title: 'What is sent, if you agree',
@@ -62,7 +62,7 @@ export default {
       },
       engine: {
         title: 'The checking engine',
-        body: 'A phone with enough memory downloads it from Masma’s server, over Wi-Fi. That request carries no install ID. The app makes no other request.',
+        body: 'A phone with enough memory downloads it from Masma’s server, over Wi-Fi, and asks once at each launch whether there is a newer one. These requests carry no install ID. The app makes no other request.',
       },
     },
   },

@@ -9,6 +9,9 @@ import {useServices, useSetting} from '../contexts';
 import {ayahOfWord, pageOfAyah, type AyahId, type WordId} from '../model/quran';
 import type {TabScreenProps} from '../navigation/routes';
 
+/** The meanings rise over this share of the page, or further where that is too little to read in. */
+const SHEET = {share: 0.42, least: 190};
+
 export function MushafScreen({
   navigation,
   route: {params},
@@ -48,6 +51,10 @@ export function MushafScreen({
     setMeaningsOpen(false);
   }
 
+  const sheetHeight =
+    size && translation && meaningsOpen
+      ? Math.max(SHEET.least, SHEET.share * size.height)
+      : 0;
   const toggleMeanings = meaningsOpen
     ? closeMeanings
     : () => setMeaningsOpen(true);
@@ -66,12 +73,14 @@ export function MushafScreen({
             size={size}
             page={page}
             markedAyah={chosenAyah}
+            covered={sheetHeight}
             onTurn={open}
             onPressWord={translation ? showMeaning : undefined}
           />
         )}
-        {translation && meaningsOpen && (
+        {sheetHeight > 0 && (
           <MeaningsSheet
+            height={sheetHeight}
             pages={pagesInView(page, size)}
             markedAyah={chosenAyah}
             onPressAyah={setChosenAyah}

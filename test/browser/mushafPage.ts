@@ -29,3 +29,7 @@ export function readMarks(page: Page): Promise<Record<number, WordMark>> {
     `${DRAWN_PAGES} [data-testid^="word:"]`,
   );
 }
+
+export function indexButton(page: Page) {
+  return page.getByRole('button', {name: /Open the index|افتح الفهرس/});
+}

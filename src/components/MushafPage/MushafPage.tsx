@@ -4,10 +4,10 @@ import {
   useMemo,
   useRef,
   type ReactElement,
-  type ReactNode,
+  type RefObject,
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {clamp, useReducedMotion} from 'react-native-reanimated';
 import type {WordId} from '../../model/quran';
 import {layOutPage} from '../../model/quran/layout';
 import {
@@ -25,6 +25,8 @@ interface MushafPageProps extends PageMarkings, Size {
   inView: boolean;
   /** The word whose line is kept in view when the page scrolls. */
   focus?: WordId | null;
+  /** How much of its foot lies under something else, and can be scrolled out from there. */
+  covered?: number;
   linesPerFrame?: number;
 }
 
@@ -38,83 +40,64 @@ export const MushafPage = memo(function WholePage({
   height,
   inView,
   focus = null,
+  covered = 0,
   ...drawing
 }: MushafPageProps): ReactElement {
-  const scrolls = isLandscape({width, height});
   const geometry = useMemo(
     () =>
-      scrolls
+      isLandscape({width, height})
         ? fillWidth(layOutPage(page), width)
         : fitPage(page, {width, height}),
-    [scrolls, page, width, height],
+    [page, width, height],
   );
-  const content = (
-    <PageDrawing {...drawing} geometry={geometry} spoken={inView} />
-  );
-  const [line] = scrolls && focus !== null ? boxesOfWord(geometry, focus) : [];
+  const travel = Math.max(0, geometry.height - height) + covered;
+  const [word] =
+    travel > 0 && focus !== null ? boxesOfWord(geometry, focus) : [];
   const offset =
-    line &&
-    Math.max(
+    word &&
+    clamp(
+      word.top + word.height / 2 - FOCUS_HEIGHT * (height - covered),
       0,
-      Math.min(
-        line.top + line.height / 2 - FOCUS_HEIGHT * height,
-        geometry.height - height,
-      ),
+      travel,
     );
 
   return (
-    <View
-      aria-hidden={!inView}
-      testID={`page:${page}`}
-      style={[styles.centred, {width, height}]}>
-      {scrolls ? (
-        <Scroller offset={offset} inView={inView}>
-          {content}
-        </Scroller>
-      ) : (
-        content
-      )}
+    <View aria-hidden={!inView} testID={`page:${page}`} style={{width, height}}>
+      <ScrollView
+        {...useOffset(offset)}
+        scrollEnabled={travel > 0}
+        tabIndex={inView && travel > 0 ? 0 : -1}
+        contentContainerStyle={[
+          styles.centred,
+          {minHeight: height + covered, paddingBottom: covered},
+        ]}>
+        <PageDrawing {...drawing} geometry={geometry} spoken={inView} />
+      </ScrollView>
     </View>
   );
 });
 
-interface ScrollerProps {
-  offset: number | undefined;
-  inView: boolean;
-  children: ReactNode;
-}
-
-/** Opens at its offset, and glides to each later one. */
-function Scroller({offset, inView, children}: ScrollerProps): ReactElement {
-  const scroller = useRef<ScrollView>(null);
+/** Makes a ScrollView open at an offset, and glide to each later one. */
+function useOffset(y: number | undefined): {
+  ref: RefObject<ScrollView | null>;
+  onContentSizeChange(): void;
+} {
+  const ref = useRef<ScrollView>(null);
   const placed = useRef(false);
   const reducedMotion = useReducedMotion();
   useEffect(() => {
-    if (offset !== undefined) {
-      scroller.current?.scrollTo({
-        y: offset,
-        animated: placed.current && !reducedMotion,
-      });
+    if (y !== undefined) {
+      ref.current?.scrollTo({y, animated: placed.current && !reducedMotion});
     }
-    placed.current = offset !== undefined;
-  }, [offset, reducedMotion]);
+    placed.current = y !== undefined;
+  }, [y, reducedMotion]);
 
-  return (
-    <ScrollView
-      ref={scroller}
-      tabIndex={inView ? 0 : -1}
-      // A view that had no size yet, being new or covered, couldn't scroll when it was told to.
-      onContentSizeChange={() =>
-        offset !== undefined &&
-        scroller.current?.scrollTo({y: offset, animated: false})
-      }
-      contentContainerStyle={styles.scrolled}>
-      {children}
-    </ScrollView>
-  );
+  // Content that hadn't its size yet couldn't be scrolled when it was told to.
+  return {
+    ref,
+    onContentSizeChange: () =>
+      y !== undefined && ref.current?.scrollTo({y, animated: false}),
+  };
 }
 
-const styles = StyleSheet.create({
-  centred: {justifyContent: 'center'},
-  scrolled: {flexGrow: 1, justifyContent: 'center'},
-});
+const styles = StyleSheet.create({centred: {justifyContent: 'center'}});

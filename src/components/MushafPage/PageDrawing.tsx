@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import type {AyahId, WordId} from '../../model/quran';
 import {createMarks, type Marks} from '../../stores/marks';
-import {Direction} from '../common/Direction';
-import {wordAt, type PageGeometry} from './geometry';
+import {UNMIRRORED, wordAt, type PageGeometry} from './geometry';
 import {PageBorder} from './Ornament';
 import {PageLine} from './PageLine';
 import {SpokenPage} from './SpokenPage';
@@ -33,13 +32,18 @@ const TAP_SLOP = 10;
 /** Counts up to `total`, by `perFrame` on each frame. */
 function useSteps(total: number, perFrame: number): number {
   const [done, setDone] = useState(0);
+  if (done < total && perFrame >= total) {
+    setDone(total);
+  }
   useEffect(() => {
     if (done < total) {
-      const frame = requestAnimationFrame(() => setDone(done + perFrame));
+      const frame = requestAnimationFrame(() =>
+        setDone(steps => steps + perFrame),
+      );
       return () => cancelAnimationFrame(frame);
     }
   }, [done, total, perFrame]);
-  return perFrame >= total ? total : done;
+  return done;
 }
 
 function TapTarget({
@@ -81,7 +85,7 @@ export function PageDrawing({
   const {rows, width, height} = geometry;
   const steps = useSteps(rows.length, linesPerFrame);
   return (
-    <Direction direction="ltr" style={{width, height}}>
+    <View style={[UNMIRRORED, {width, height}]}>
       <View aria-hidden style={styles.drawing}>
         {steps > 0 && <PageBorder geometry={geometry} />}
         <Washes geometry={geometry} current={current} markedAyah={markedAyah} />
@@ -104,7 +108,7 @@ export function PageDrawing({
           onPressWord={onPressWord}
         />
       )}
-    </Direction>
+    </View>
   );
 }
 

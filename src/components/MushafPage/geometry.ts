@@ -33,6 +33,12 @@ export interface PageGeometry extends Size {
   border: 'none' | 'ruled' | 'illuminated';
 }
 
+/**
+ * Keeps `left` on the left under an Arabic interface. The Direction component would do
+ * so too, but in a browser each of its renders redraws every word inside it.
+ */
+export const UNMIRRORED = {direction: 'ltr'} as const;
+
 // In ems.
 export const INK_HEIGHT = 1.85;
 const PITCH = 1.95;

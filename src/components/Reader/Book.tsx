@@ -1,10 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getAyah, PAGE_COUNT, type AyahId, type WordId} from '../../model/quran';
-import {Direction} from '../common/Direction';
 import {MushafPage} from '../MushafPage';
-import {isLandscape, isRoomy, type Size} from '../MushafPage/geometry';
+import {
+  isLandscape,
+  isRoomy,
+  UNMIRRORED,
+  type Size,
+} from '../MushafPage/geometry';
 import {Spoken} from '../MushafPage/Spoken';
 import {Pager} from './Pager';
 import {useArrowKeys} from './useArrowKeys';
@@ -13,6 +17,8 @@ interface BookProps {
   size: Size;
   page: number;
   markedAyah: AyahId | null;
+  /** How much of its foot lies under the meanings. */
+  covered: number;
   onTurn(page: number): void;
   onPressWord?: (word: WordId) => void;
 }
@@ -29,6 +35,7 @@ export function Book({
   size,
   page,
   markedAyah,
+  covered,
   onTurn,
   onPressWord,
 }: BookProps): ReactElement {
@@ -46,13 +53,14 @@ export function Book({
   useArrowKeys(step => turnTo(index + step));
 
   const renderSlide = (slide: number): ReactElement => (
-    <Direction direction="rtl" style={styles.facing}>
+    <View style={[UNMIRRORED, styles.facing]}>
       {pagesInView(slide * abreast + 1, size).map(number => (
         <MushafPage
           key={number}
           page={number}
           width={size.width / abreast}
           height={size.height}
+          covered={covered}
           inView={slide === index}
           linesPerFrame={slide === index ? Infinity : 1}
           onPressWord={onPressWord}
@@ -62,7 +70,7 @@ export function Book({
           })}
         />
       ))}
-    </Direction>
+    </View>
   );
 
   return (
@@ -94,7 +102,7 @@ export function Book({
 }
 
 const styles = StyleSheet.create({
-  facing: {flexDirection: 'row'},
+  facing: {flexDirection: 'row-reverse'},
   next: {bottom: 0, left: 0},
   previous: {bottom: 0, right: 0},
 });

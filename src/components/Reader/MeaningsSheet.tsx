@@ -1,11 +1,14 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  useBottomSheet,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import BottomSheet, {useBottomSheet} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../i18n';
 import {getPageOutline, type AyahId} from '../../model/quran';
 import {ayahMeaning} from '../../model/quran/meanings';
@@ -20,17 +23,15 @@ import {AppText} from '../common/AppText';
 import {Direction} from '../common/Direction';
 import {IconButton} from '../common/IconButton';
 import {Tappable} from '../common/Tappable';
-import {useIsShort} from '../common/useIsShort';
 
 interface MeaningsSheetProps {
+  /** How high it first rises. */
+  height: number;
   pages: number[];
   markedAyah: AyahId | null;
   onPressAyah(ayah: AyahId): void;
   onClose(): void;
 }
-
-const HEIGHTS = ['42%', '100%'];
-const SHORT_HEIGHTS = ['64%', '100%'];
 
 function ayahsOf(page: number): AyahId[] {
   const {firstAyah, ayahCount} = getPageOutline(page);
@@ -39,27 +40,30 @@ function ayahsOf(page: number): AyahId[] {
 
 /** The English meanings of the ayahs in view. The page above it can still be tapped and turned. */
 export function MeaningsSheet({
+  height,
   onClose,
   ...list
 }: MeaningsSheetProps): ReactElement {
   const styles = useStyles();
-  const [risen, setRisen] = useState(false);
+  const heights = useMemo(() => [height, '100%'], [height]);
+  // Too much at first, so that the last ayah can be scrolled to while the sheet is still rising.
+  const [sunk, setSunk] = useState(useWindowDimensions().height);
   return (
     <BottomSheet
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      snapPoints={useIsShort() ? SHORT_HEIGHTS : HEIGHTS}
+      snapPoints={heights}
       enableDynamicSizing={false}
       enablePanDownToClose
       // The list scrolls at either height, and the handle moves the sheet.
       enableContentPanningGesture={false}
       backgroundComponent={null}
       handleComponent={Handle}
-      onChange={() => setRisen(true)}
+      onChange={(_, position) => setSunk(position)}
       onClose={onClose}
       style={styles.sheet}>
-      <Meanings key={list.pages[0]} {...list} risen={risen} />
+      <Meanings key={list.pages[0]} {...list} sunk={sunk} />
     </BottomSheet>
   );
 }
@@ -88,26 +92,36 @@ function Handle(): ReactElement {
   );
 }
 
+interface MeaningsProps extends Omit<MeaningsSheetProps, 'height' | 'onClose'> {
+  /** How much of the list lies below the screen's edge, since a sheet is always as tall as it can rise. */
+  sunk: number;
+}
+
 function Meanings({
   pages,
   markedAyah,
   onPressAyah,
-  risen,
-}: Omit<MeaningsSheetProps, 'onClose'> & {risen: boolean}): ReactElement {
+  sunk,
+}: MeaningsProps): ReactElement {
   const format = useFormat();
   const styles = useStyles();
-  const list = useRef<BottomSheetScrollViewMethods>(null);
+  const list = useRef<ScrollView>(null);
   const [tops, setTops] = useState<Record<AyahId, number | undefined>>({});
   const markedTop = markedAyah === null ? undefined : tops[markedAyah];
 
-  useEffect(() => {
+  const showMarked = useCallback(() => {
     if (markedTop !== undefined) {
       list.current?.scrollTo({y: markedTop - spacing.sm, animated: false});
     }
-  }, [markedTop, risen]);
+  }, [markedTop]);
+  useEffect(showMarked, [showMarked]);
 
   return (
-    <BottomSheetScrollView ref={list}>
+    <ScrollView
+      ref={list}
+      onLayout={showMarked}
+      onContentSizeChange={showMarked}
+      contentContainerStyle={{paddingBottom: sunk}}>
       <View style={[styles.column, styles.list]}>
         {pages.flatMap(ayahsOf).map(ayah => (
           <Tappable
@@ -131,7 +145,7 @@ function Meanings({
           </Tappable>
         ))}
       </View>
-    </BottomSheetScrollView>
+    </ScrollView>
   );
 }
 

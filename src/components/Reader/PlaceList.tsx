@@ -48,7 +48,7 @@ export const PlaceList = memo(function Places({
       renderItem={({item}) => <PlaceRow {...item} onOpen={onOpen} />}
       ListHeaderComponent={
         browsing ? (
-          <Segmented
+          <Segmented<typeof unit>
             label={t('index.list')}
             options={units}
             value={unit}

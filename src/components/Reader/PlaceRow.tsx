@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat, useLanguage} from '../../i18n';
-import {ayahWords, getPageOutline, getSurah} from '../../model/quran';
+import {getPageOutline, getSurah, juzOpening} from '../../model/quran';
 import type {Place} from '../../model/search';
 import {AppText} from '../common/AppText';
 import {Row, type RowProps} from '../common/Row';
@@ -11,6 +11,8 @@ import {QuranText} from '../MushafPage';
 interface PlaceRowProps extends Place {
   onOpen(place: Place): void;
 }
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export const PlaceRow = memo(function RowOfPlace({
   onOpen,
@@ -31,7 +33,7 @@ export const PlaceRow = memo(function RowOfPlace({
           title: format.surah(number),
           detail: format.facts(
             inArabic ? t(meccan ? 'index.meccan' : 'index.medinan') : meaningEn,
-            t('common:ayahs', {count: ayahCount}),
+            t('common:ayahs', {count: ayahCount}).replace(' ', NO_BREAK_SPACE),
           ),
           trailing: (
             <View style={styles.end}>
@@ -54,7 +56,7 @@ export const PlaceRow = memo(function RowOfPlace({
           detail: format.facts(format.ayah(ayah), onPage),
           trailing: (
             <QuranText aria-hidden size={19}>
-              {ayahWords(ayah).slice(0, 2).join(' ')}
+              {juzOpening(number)}
             </QuranText>
           ),
         };

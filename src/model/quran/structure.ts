@@ -30,8 +30,8 @@ function check(what: string, value: number, first: number, last: number): void {
   }
 }
 
-/** The index of the last start that is not after the value. */
-function partOf(starts: number[], value: number): number {
+/** Which part holds a value, given where each part starts and then where the last ends. */
+export function partOf(starts: ArrayLike<number>, value: number): number {
   let low = 0;
   let high = starts.length - 1;
   while (high - low > 1) {

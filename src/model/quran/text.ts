@@ -8,7 +8,13 @@ import {
   QUARTER_SIGN,
   TOKEN_BREAK,
 } from './format';
-import {ayahOfWord, getAyah, getPageOutline, pageOfWord} from './structure';
+import {
+  ayahOfWord,
+  getAyah,
+  getJuz,
+  getPageOutline,
+  pageOfWord,
+} from './structure';
 import type {AyahId, Line, Page, Token, Word, WordId} from './types';
 
 interface ReadPage {
@@ -95,6 +101,26 @@ export function ayahWords(id: AyahId): string[] {
 /** An ayah's words, parted by single spaces, without its marker or signs. */
 export function ayahText(id: AyahId): string {
   return ayahWords(id).join(' ');
+}
+
+/** The juz whose names aren't two words long. */
+const JUZ_OPENING_LENGTHS: Record<number, number | undefined> = {
+  5: 1,
+  6: 3,
+  7: 1,
+  10: 1,
+  12: 3,
+  13: 3,
+  14: 1,
+  27: 3,
+  29: 1,
+};
+
+/** The first words of a juz, by which it is known. */
+export function juzOpening(juz: number): string {
+  return ayahWords(getJuz(juz).firstAyah)
+    .slice(0, JUZ_OPENING_LENGTHS[juz] ?? 2)
+    .join(' ');
 }
 
 /** The basmala that opens a surah, which is al-Fatihah's first ayah. */

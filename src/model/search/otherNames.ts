@@ -21,19 +21,19 @@ export const OTHER_SURAH_NAMES: Record<number, string[] | undefined> = {
   112: ['At-Tawhid', 'التوحيد'],
 };
 
-/** Each juz by its opening words, as it is called in schools. */
+/** Each juz by its opening words, as schools call it, and as this edition begins it where that differs. */
 const JUZ_OPENINGS = [
   ['Alif Lam Mim', 'الم'],
   ['Sayaqul', 'سيقول'],
   ['Tilka r-Rusul', 'تلك الرسل'],
-  ['Lan Tanalu', 'لن تنالوا'],
+  ['Lan Tanalu', 'لن تنالوا', 'كل الطعام'],
   ['Wal-Muhsanat', 'والمحصنات'],
   ['La Yuhibbu llah', 'لا يحب الله'],
-  ["Wa Idha Sami'u", 'وإذا سمعوا'],
+  ["Wa Idha Sami'u", 'وإذا سمعوا', 'لتجدن'],
   ['Wa Law Annana', 'ولو أننا'],
   ["Qala l-Mala'u", 'قال الملأ'],
   ["Wa'lamu", 'واعلموا'],
-  ["Ya'tadhirun", 'يعتذرون'],
+  ["Ya'tadhirun", 'يعتذرون', 'إنما السبيل'],
   ['Wa Ma Min Dabbah', 'وما من دابة'],
   ["Wa Ma Ubarri'u", 'وما أبرئ'],
   ['Rubama', 'ربما'],
@@ -42,10 +42,10 @@ const JUZ_OPENINGS = [
   ['Iqtaraba', 'اقترب'],
   ['Qad Aflaha', 'قد أفلح'],
   ['Wa Qala lladhina', 'وقال الذين'],
-  ['Amman Khalaq', 'أمن خلق'],
-  ['Utlu Ma Uhiya', 'اتل ما أوحي'],
+  ['Amman Khalaq', 'أمن خلق', 'فما كان'],
+  ['Utlu Ma Uhiya', 'اتل ما أوحي', 'ولا تجادلوا'],
   ['Wa Man Yaqnut', 'ومن يقنت'],
-  ['Wa Ma Liya', 'وما لي', 'Ya-Sin', 'يس'],
+  ['Wa Ma Liya', 'وما لي', 'وما أنزلنا', 'Ya-Sin', 'يس'],
   ['Fa Man Azlam', 'فمن أظلم'],
   ['Ilayhi Yuraddu', 'إليه يرد'],
   ['Ha-Mim', 'حم', 'Al-Ahqaf', 'الأحقاف'],

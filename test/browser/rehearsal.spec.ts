@@ -43,7 +43,6 @@ test('a scripted prayer is followed on a computer without a microphone', async (
 
 test('a scripted student keeps his score when the real models are loaded', async ({
   app,
-  page,
 }) => {
   const phone = await rehearse(app, {
     recogniser: 'real',

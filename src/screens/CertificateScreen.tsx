@@ -4,7 +4,7 @@ import {Actions} from '../components/Certificate/Actions';
 import {NoScoreCard} from '../components/Certificate/NoScoreCard';
 import {Particulars} from '../components/Certificate/Particulars';
 import {ScoreCard} from '../components/Certificate/ScoreCard';
-import {Banner, HeroScreen} from '../components/common';
+import {Banner, HeroScreen, Row, Section} from '../components/common';
 import {MushafExcerpt} from '../components/MushafPage';
 import {UnsavedBanner} from '../components/Record/StorageBanner';
 import {Unopened} from '../components/Review/Unopened';
@@ -14,7 +14,7 @@ import {isMistake} from '../model/memorisation/mistakes';
 import {rangeOf} from '../model/memorisation/range';
 import {summarise} from '../model/memorisation/score';
 import type {RecitationSession} from '../model/memorisation/session';
-import {pageOfWord, type WordId} from '../model/quran';
+import {ayahOfWord, pageOfWord, type WordId} from '../model/quran';
 import type {StackScreenProps} from '../navigation/routes';
 import {createMarks} from '../stores/marks';
 
@@ -41,7 +41,7 @@ function Certificate({
   navigation,
   session,
 }: Props & {session: RecitationSession}): ReactElement {
-  const {t} = useTranslation('recite');
+  const {t} = useTranslation(['recite', 'common']);
   const format = useFormat();
   const {id, results, score, startedAt, strictness, seconds} = session;
   const {first} = rangeOf(session);
@@ -50,9 +50,8 @@ function Certificate({
     () => createMarks(word => results[word - first]?.status ?? 'faint'),
     [results, first],
   );
-  const {reached, counts, noScore} = summary;
+  const {reached, complete, total, counts, noScore} = summary;
   const pages = reached === null ? [] : pagesBetween(first, reached);
-  const particulars = <Particulars session={session} summary={summary} />;
 
   function openWord(word: WordId): void {
     const result = results[word - first];
@@ -62,18 +61,20 @@ function Certificate({
     }
   }
 
-  // The particulars follow a single page, and go before several, below which they wouldn't be found.
-  const drawPage = (page: number): ReactElement => (
-    <>
-      <MushafExcerpt
-        page={page}
-        from={first}
-        to={reached ?? first}
-        marks={marks}
-        onPressWord={openWord}
-      />
-      {pages.length === 1 && particulars}
-    </>
+  const excerpt = (page: number): ReactElement => (
+    <MushafExcerpt
+      key={page}
+      page={page}
+      from={first}
+      to={reached ?? first}
+      marks={marks}
+      onPressWord={openWord}
+    />
+  );
+  // Several pages come last, where they hide nothing, and are drawn as they are scrolled to.
+  const [single, several] = pages.length > 1 ? [[], pages] : [pages, []];
+  const drawListed = (page: number): ReactElement => (
+    <Section title={t('common:page', {page})}>{excerpt(page)}</Section>
   );
   const subtitle = [
     format.facts(format.passage(session), t(`strictness.${strictness}`)),
@@ -92,7 +93,7 @@ function Certificate({
           <ScoreCard session={session} score={score ?? 0} counts={counts} />
         )
       }
-      list={{items: pages, keyOf: String, render: drawPage, heavy: true}}
+      list={{items: several, keyOf: String, render: drawListed, heavy: true}}
       footer={<Actions session={session} />}>
       <UnsavedBanner />
       {session.recovered && (
@@ -102,7 +103,19 @@ function Certificate({
           message={t('certificate.recovered')}
         />
       )}
-      {pages.length > 1 && particulars}
+      {reached !== null && !complete && (
+        <Row
+          accessible
+          icon="flag-outline"
+          tone="info"
+          title={t('certificate.reached', {
+            ayah: format.ayah(ayahOfWord(reached)),
+          })}
+          detail={t('certificate.reachedHelp', {judged: results.length, total})}
+        />
+      )}
+      {single.map(excerpt)}
+      {reached !== null && <Particulars session={session} />}
     </HeroScreen>
   );
 }

@@ -71,12 +71,12 @@ function Reciting({
 }
 
 function HiddenPage({run}: {run: RecitationRun}): ReactElement {
-  const {focus, ended} = useStore(run.view);
+  const {focus, waiting, ended} = useStore(run.view);
   return (
     <ListeningPage
       page={pageOfWord(focus)}
       marks={run.marks}
-      current={ended ? null : focus}
+      current={ended || waiting ? null : focus}
       focus={focus}
     />
   );

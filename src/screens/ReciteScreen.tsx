@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -26,6 +27,7 @@ export function ReciteScreen({
   const setup = useStore(recitation.setup);
   /** What has been typed, for as long as it is no range. */
   const [draft, setDraft] = useState<Passage | null>(null);
+  useFocusEffect(useCallback(() => setDraft(null), []));
 
   return (
     <HeroScreen

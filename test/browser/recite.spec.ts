@@ -60,7 +60,7 @@ test('a recitation turns the page, and survives a kill', async ({
   await app.tab('Record');
   await app.press(/Al-Mulk 12–20/);
   await expect(page.getByText('The app was closed')).toBeVisible();
-  await expect(page.getByText('You came as far as Al-Mulk 13')).toBeVisible();
+  await expect(page.getByText('You reached Al-Mulk 13')).toBeVisible();
   await expectWords(page, '67:12-13').toMatch(/^G+$/);
 });
 

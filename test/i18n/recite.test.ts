@@ -43,7 +43,7 @@ test('letters are called by their names', () => {
   expect(reasonText(inLanguage('en'), reason)).toBe(
     'The ‘ayn\u00a0(ع) was heard as hamza\u00a0(ء).',
   );
-  expect(reasonText(inLanguage('ar'), reason)).toBe('سُمعت الهمزة بدل العين.');
+  expect(reasonText(inLanguage('ar'), reason)).toBe('سمعنا الهمزة بدل العين.');
   expect(
     Object.keys(inLanguage('ar')('sounds', {returnObjects: true})),
   ).toEqual(expect.arrayContaining(SOUNDS.filter((_, i) => isConsonant(i))));

@@ -2,25 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useFormat} from '../../i18n';
-import type {Summary} from '../../model/memorisation/score';
 import type {RecitationSession} from '../../model/memorisation/session';
-import {ayahOfWord} from '../../model/quran';
 import {spacing} from '../../theme';
 import {Disclaimer, Row} from '../common';
 
-interface ParticularsProps {
-  session: RecitationSession;
-  summary: Summary;
-}
-
-/** What the page's colours don't show: how far the student came, the words put right, and the notes. */
+/** What the page's colours don't show: the words put right, the notes and the reasons. */
 export function Particulars({
   session: {id, results},
-  summary: {complete, reached, total},
-}: ParticularsProps): ReactElement {
+}: {
+  session: RecitationSession;
+}): ReactElement {
   const {t} = useTranslation('recite');
-  const format = useFormat();
   const navigation = useNavigation();
   const putRight = results.filter(
     ({retried, status}) => retried && status === 'green',
@@ -32,19 +24,6 @@ export function Particulars({
   return (
     <View style={styles.particulars}>
       <View style={styles.rows}>
-        {!complete && reached !== null && (
-          <Row
-            icon="flag-outline"
-            tone="info"
-            title={t('certificate.reached', {
-              ayah: format.ayah(ayahOfWord(reached)),
-            })}
-            detail={t('certificate.reachedHelp', {
-              judged: results.length,
-              total,
-            })}
-          />
-        )}
         {putRight.length > 0 && (
           <Row
             icon="replay"
@@ -61,6 +40,7 @@ export function Particulars({
         {notes > 0 && (
           <Row
             icon="book-education-outline"
+            tone="info"
             title={t('certificate.notes', {count: notes})}
             detail={t('certificate.notesHelp')}
             onPress={() =>

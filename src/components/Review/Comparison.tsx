@@ -19,6 +19,11 @@ const UNSPELT = {
 /** A word with more letters and marks than this is set smaller, to fit half a narrow phone. */
 const LONG_WORD = 12;
 
+/** The interface's font joins lam and alif only when no mark stands between them. */
+function joinLamAlif(text: string): string {
+  return text.replace(/ل([\u064b-\u0652]+)([اأإآ])/g, 'ل$2$1');
+}
+
 /** The mushaf's word beside what was heard, which is never set in the mushaf's font. */
 export function Comparison({result}: {result: WordResult}): ReactElement {
   const {t} = useTranslation('recite');
@@ -27,7 +32,8 @@ export function Comparison({result}: {result: WordResult}): ReactElement {
   const {wordId, heard, status, retried} = result;
   const expected = wordText(wordId);
   const long = Math.max(expected.length, heard?.length ?? 0) > LONG_WORD;
-  const putRight = retried && status === 'green';
+  const saidSince =
+    status === 'amber' || (status === 'green' && retried && heard !== null);
   return (
     <Card style={styles.card}>
       <View
@@ -47,7 +53,7 @@ export function Comparison({result}: {result: WordResult}): ReactElement {
       <View style={styles.rule} />
       <View accessible testID="heard" style={styles.half}>
         <AppText variant="small" ink="muted" centred>
-          {t(putRight && heard ? 'review.heardAtFirst' : 'review.heard')}
+          {t(saidSince ? 'review.heardAtFirst' : 'review.heard')}
         </AppText>
         <View style={styles.word}>
           {heard ? (
@@ -57,7 +63,7 @@ export function Comparison({result}: {result: WordResult}): ReactElement {
               centred
               allowFontScaling={false}
               style={long ? styles.longHeard : styles.heard}>
-              {heard}
+              {joinLamAlif(heard)}
             </AppText>
           ) : (
             <AppText ink="muted" centred>

@@ -9,7 +9,7 @@ import {ayahOfWord, getWord} from '../../model/quran';
 import {createMarks, type Marks} from '../../stores/marks';
 import {spacing} from '../../theme';
 import {STATUS_LOOKS} from '../Certificate/statusLooks';
-import {Banner, Chip, Row, ScrollScreen, useIsShort} from '../common';
+import {Banner, Chip, ScrollScreen, useIsShort} from '../common';
 import {MushafExcerpt} from '../MushafPage';
 import {UnsavedBanner} from '../Record/StorageBanner';
 import {Comparison} from './Comparison';
@@ -59,6 +59,22 @@ export function WordReview({
   const {attempt, outcome, start} = useSayAgain(session, word);
   const mayChange = result.status !== 'green' && !isFixed(result);
 
+  const excerpt = (
+    <MushafExcerpt
+      page={page}
+      from={word}
+      to={word}
+      context={1}
+      marks={marks}
+    />
+  );
+  const findings = (
+    <>
+      <Comparison result={result} />
+      <Findings result={result} />
+    </>
+  );
+  const reading = <HowItIsRead word={word} disabled={attempt !== null} />;
   const footer = attempt ? (
     <RetryPanel attempt={attempt} />
   ) : (
@@ -76,7 +92,11 @@ export function WordReview({
   return (
     <ScrollScreen
       title={t('review.word', {ayah: format.ayah(ayahOfWord(word)), position})}
-      subtitle={t('common:page', {page})}
+      subtitle={
+        repeats
+          ? t('review.repeated', {count: repeats})
+          : t('common:page', {page})
+      }
       trailing={
         <Chip
           tone="good"
@@ -85,39 +105,28 @@ export function WordReview({
       }
       footer={footer}>
       <UnsavedBanner />
-      <View style={[styles.stack, short && styles.sideBySide]}>
-        <View style={[styles.stack, short && styles.side]}>
-          <MushafExcerpt
-            page={page}
-            from={word}
-            to={word}
-            context={1}
-            marks={marks}
-          />
-          {!short && <Comparison result={result} />}
-          <HowItIsRead word={word} disabled={attempt !== null} />
+      {short ? (
+        <View style={styles.sideBySide}>
+          <View style={styles.side}>
+            {excerpt}
+            {reading}
+          </View>
+          <View style={styles.side}>{findings}</View>
         </View>
-        <View style={[styles.stack, short && styles.side]}>
-          {short && <Comparison result={result} />}
-          {repeats !== undefined && (
-            <Row
-              accessible
-              icon="repeat"
-              tone="warn"
-              title={t('review.repeated', {count: repeats})}
-              detail={t('review.latest', {day: format.day(session.startedAt)})}
-            />
-          )}
-          <Findings result={result} />
-        </View>
-      </View>
+      ) : (
+        <>
+          {excerpt}
+          <View style={styles.findings}>{findings}</View>
+          {reading}
+        </>
+      )}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: {gap: spacing.sm},
-  sideBySide: {flexDirection: 'row'},
-  side: {flex: 1},
+  findings: {flexGrow: 1, gap: spacing.sm},
+  sideBySide: {flexDirection: 'row', gap: spacing.sm},
+  side: {flex: 1, gap: spacing.sm},
   outcome: {paddingVertical: spacing.sm},
 });

@@ -11,7 +11,7 @@ const CONTROLS = `:is([role=button], [role=tab], [role=switch], [role=radio])${I
 
 /** Left to pure chance, few runs would get as far as a finished session. */
 const ONWARD = /^(Prayer|Recite|Start.*|Hold to stop|End|Done|Back|Cancel)$/;
-const ONLY_WHERE_IT_LISTENS = /^(Hold to stop|End|How it is read)/;
+const ONLY_WHERE_IT_LISTENS = /^(Hold to stop|End|I’ve said it)/;
 
 /** The names of the controls in front. With `tap`, it taps one of those that match, and names only that. */
 function controls(page: Page, tap?: {matching: RegExp; choice: number}) {

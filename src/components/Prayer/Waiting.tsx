@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
 import {wordText, type WordId} from '../../model/quran';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
-import {AppText, Column, useIsShort} from '../common';
+import {AppText, Column, Disc, useIsShort} from '../common';
 import {LevelBars, ListeningBanner} from '../Listening';
 import {QuranText} from '../MushafPage';
 
@@ -20,10 +20,24 @@ export function Waiting({shared}: {shared: readonly WordId[]}): ReactElement {
   );
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.stage}>
-      <Column>
-        {troubled ? <ListeningBanner /> : <Hearing shared={shared} />}
-      </Column>
+      <Column>{troubled ? <Troubled /> : <Hearing shared={shared} />}</Column>
     </ScrollView>
+  );
+}
+
+function Troubled(): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.hearing}>
+        <Disc
+          icon="ear-hearing-off"
+          tone="neutral"
+          size={useIsShort() ? 56 : 112}
+        />
+      </View>
+      <ListeningBanner />
+    </>
   );
 }
 

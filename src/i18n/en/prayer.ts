@@ -4,7 +4,7 @@ export default {
   opensAt: {
     tarawih: 'Resumes the tarawih khatma at {{ayah}}.',
     qiyam: 'Resumes the qiyam khatma at {{ayah}}.',
-    nowhere: 'Lock a khatma to resume where the imam stopped.',
+    nowhere: 'Lock a khatma to resume it night after night.',
   },
   recent: 'Recent prayers',
   guide: {
@@ -59,14 +59,14 @@ export default {
     wentOn: 'He went on at ayah {{ayah}}',
     wentTo: 'He went to {{ayah}}',
     passedOver: 'Passed over {{passage}}',
-    shared: 'Heard in several places',
+    shared: 'His words fit several places',
     sharedHelp:
       'These words stand in several places. His next ones will settle which.',
     starting: 'Getting ready to listen',
     waiting: 'Listening for the imam',
     waitingHelp: 'His page opens by itself after a few words.',
     stop: 'Hold to stop',
-    unsaved: 'Storage is full. Not saved yet',
+    unsaved: 'Storage is full',
   },
   hearing: {
     off: 'Microphone off',

@@ -1,11 +1,10 @@
-import {execFileSync} from 'node:child_process';
-import {mkdirSync} from 'node:fs';
-import {dirname, resolve} from 'node:path';
+import {resolve} from 'node:path';
 import {
   ayahRecordings,
   hasRecordings,
   NO_RECORDINGS,
 } from '../../support/recordings';
+import {joinIntoWav} from '../../support/wav';
 import {wordsIn} from '../../standins/script';
 import {shownPage} from '../mushafPage';
 import {coloursOf, holdToStop, startListening, status} from '../prayerScreens';
@@ -16,20 +15,7 @@ const WAV = resolve('build/al-mulk.wav');
 test.skip(!hasRecordings, NO_RECORDINGS);
 test.use(fakeMicrophone(WAV));
 
-test.beforeAll(() => {
-  const files = ayahRecordings('shuraim', 67, 1, 14);
-  const join = `concat=n=${files.length}:v=0:a=1,adelay=1000`;
-  mkdirSync(dirname(WAV), {recursive: true});
-  execFileSync('ffmpeg', [
-    '-y',
-    '-v',
-    'error',
-    ...files.flatMap(file => ['-i', file]),
-    '-filter_complex',
-    join,
-    WAV,
-  ]);
-});
+test.beforeAll(() => joinIntoWav(ayahRecordings('shuraim', 67, 1, 14), WAV));
 
 test('3. A real recitation of al-Mulk opens its page, turns the words green in order, and turns the page', async ({
   app,

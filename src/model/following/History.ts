@@ -1,7 +1,6 @@
 import type {HeardSound} from './SoundPicker';
 
 const KEPT = 256;
-const CLEAR = 0.85;
 const FIRM = 0.4;
 
 /** The latest heard sounds, and how well the followed path has explained them. */
@@ -44,17 +43,21 @@ export class History {
     );
   }
 
-  /** How far the best path fell under a perfect fit of the latest sounds. */
+  /** What the best path gained from the latest sounds. */
+  gainOfLast(sounds: number): number {
+    return this.score - this.scoreBefore(Math.max(0, this.count - sounds));
+  }
+
+  /** How far that fell under a perfect fit. */
   misfitOfLast(sounds: number): number {
-    const from = Math.max(0, this.count - sounds);
     return (
-      this.fullGain(from, this.count) - (this.score - this.scoreBefore(from))
+      this.fullGain(this.count - sounds, this.count) - this.gainOfLast(sounds)
     );
   }
 
-  /** How many of these sounds the listener was sure of. */
-  clearCount(from: number, to: number): number {
-    return this.sum(from, to, ({certainty}) => Number(certainty > CLEAR));
+  /** How many sounds these are worth: a sure one counts whole, and an unsure one for little. */
+  clarity(from: number, to: number): number {
+    return this.sum(from, to, ({certainty}) => certainty * certainty);
   }
 
   /** When these sounds were heard, leaving out faint ones if there are others. */

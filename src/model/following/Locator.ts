@@ -2,7 +2,7 @@ import type {WordId} from '../quran';
 import type {History} from './History';
 import {FATIHA, areThreeWords, surahAround, wordsFrom} from './places';
 import {Seeder} from './Seeder';
-import {lookAlikesOf, wordAt} from './soundIndex';
+import {lookAlikesOf} from './soundIndex';
 import {Trail} from './Trail';
 
 interface Candidate {
@@ -68,14 +68,16 @@ export class Locator {
       FATIHA.opening,
       surahAround(trail.word).first,
     );
-    return trail.fall < 1 && areThreeWords(first, trail.word) ? trail : null;
+    return trail.fall < 1 && areThreeWords(first, trail.lastWholeWord)
+      ? trail
+      : null;
   }
 
   /** The whole words that the best place has been heard to share with others. */
   shared(): WordId[] {
     const [best] = this.candidates;
     return this.beatsPath(best)
-      ? wordsFrom(best.trail.firstWord, wordAt(best.trail.place + 2) - 1)
+      ? wordsFrom(best.trail.firstWord, best.trail.lastWholeWord)
       : [];
   }
 

@@ -19,11 +19,13 @@ export const NEEDS: Record<Move, {gain: number; lead: number; heard: number}> =
   {
     next: {gain: 0.5, lead: 3.5, heard: 0.65},
     near: {gain: 9, lead: 3, heard: 0.65},
-    far: {gain: 16, lead: 4, heard: 0.65},
-    phrase: {gain: 9, lead: 2, heard: 0.8},
+    far: {gain: 13, lead: 4, heard: 0.65},
+    phrase: {gain: 9, lead: 4, heard: 0.85},
   };
 /** A word that is being drawn out needs less: its last sounds may be seconds away. */
 const HELD = {frames: framesIn(0.4), heard: 0.45};
+/** Many ayahs open as the takbir does, so a phrase's ending must fit by itself. */
+export const ENDING = {sounds: 4, gain: 3};
 const BEAM_WIDTH = 18;
 /** Other places are tried when the latest sounds fit this badly, or this much is unsettled. */
 const DOUBT = {sounds: 10, misfit: 5, unsettled: 20};
@@ -134,7 +136,7 @@ export class Tracker {
       leader.progress >= (isHeld ? HELD : NEEDS[move]).heard
         ? run
         : run.slice(0, -1);
-    if (heard.length === 0 || !this.convinces(run, move)) {
+    if (heard.length === 0 || !this.convinces(run, heard, move)) {
       return;
     }
     for (const earlier of runs) {
@@ -155,11 +157,17 @@ export class Tracker {
     this.isLost = false;
   }
 
-  private convinces(run: readonly Visit[], move: Move): boolean {
+  private convinces(
+    run: readonly Visit[],
+    heard: readonly Visit[],
+    move: Move,
+  ): boolean {
     const [first, leader] = [run[0].node, run[run.length - 1]];
     if (
       gainOf(run) < NEEDS[move].gain ||
-      (move === 'far' && !areThreeWords(first, leader.node))
+      (move === 'far' && !areThreeWords(first, heard[heard.length - 1].node)) ||
+      (move === 'phrase' &&
+        this.history.gainOfLast(ENDING.sounds) < ENDING.gain)
     ) {
       return false;
     }

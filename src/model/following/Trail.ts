@@ -55,6 +55,11 @@ export class Trail {
     return wordAt(this.place);
   }
 
+  /** A stop drops a word's last vowel, so a word is whole just before its end. */
+  get lastWholeWord(): WordId {
+    return Math.min(this.word, wordAt(this.place + 3) - 1);
+  }
+
   /** How much better than any speech it explains its sounds. */
   get gain(): number {
     return this.earlierGain + this.ahead.gain;

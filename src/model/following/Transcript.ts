@@ -21,7 +21,7 @@ const ENDS_RECITATION: PhraseName[] = ['takbir', 'tasmi', 'salam'];
 /** The most words that are filled in between two heard ones. */
 const MOST_FILLED = 5;
 /** A word is changed when, heard this clearly, it falls this far under a perfect fit. */
-const CHANGED = {clearShare: 0.85, misfit: 12, context: 12};
+const CHANGED = {clearShare: 0.7, misfit: 12, context: 12};
 const USUAL_SECONDS_PER_SOUND = 0.13;
 
 /** The words and phrases that the tracker has settled on. */
@@ -215,7 +215,7 @@ export class Transcript {
   private isClear(from: number, to: number): boolean {
     return [from, Math.max(0, from - CHANGED.context)].every(
       start =>
-        this.history.clearCount(start, to) >= CHANGED.clearShare * (to - start),
+        this.history.clarity(start, to) >= CHANGED.clearShare * (to - start),
     );
   }
 }

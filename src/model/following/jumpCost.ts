@@ -7,17 +7,18 @@ import type {Transcript} from './Transcript';
 
 /** In the unit of `HeardSound.gains`: three clear words are worth about 35. */
 export const JUMP = {
-  whileSearching: 17,
+  whileSearching: 14,
   nearby: 15,
   away: 28,
   ayahOpening: -3,
   surahAfterBasmala: -5,
-  perSoundOfTalk: 1,
+  perSoundOfTalk: 1.2,
+  forgiven: 2,
 };
 const NEARBY_WORDS = 60;
 /** A place found fewer words ago than this may still be the wrong one. */
 const YOUNG_RUN = 6;
-const TALK = {sounds: 40, forgiven: 6, endedBy: framesIn(3)};
+const TALK = {sounds: 40, endedBy: framesIn(3)};
 
 /** How unlikely it is that the recitation went to the trail's place. */
 export function jumpCost(
@@ -56,5 +57,5 @@ function talkBefore(to: number, settled: number, history: History): number {
   ) {
     from--;
   }
-  return Math.max(0, history.clearCount(from, to) - TALK.forgiven);
+  return Math.max(0, history.clarity(from, to) - JUMP.forgiven);
 }

@@ -2,7 +2,7 @@ import {BLANK, SOUND_COUNT, isVowel, toSounds} from '../pronunciation';
 
 /** Sounds that a listener takes for one another. */
 const ALIKE = [
-  ...['aA', 'iI', 'uU', 'نمN', 'لنر', 'يN', 'وN', 'مبو', 'ءعه', 'حهخ', 'غرخ'],
+  ...['نمN', 'لنر', 'يN', 'وN', 'مبو', 'ءعه', 'حهخ', 'غرخ'],
   ...['تطكق', 'دضبج', 'دت', 'ذظضز', 'سصزش', 'ثفس', 'ثذ'],
 ];
 
@@ -15,7 +15,11 @@ const COMMON: Record<string, number> = {
   ءوهيرIU: 0.06,
 };
 
+/** A vowel's length depends on the pace, so a wrong one says little. */
+const LENGTHS = ['aA', 'iI', 'uU'].map(toSounds);
+
 const HEARD_RIGHT = 0.85;
+const HEARD_OTHER_LENGTH = 0.2;
 const ALIKE_ODDS = 0.3;
 const OTHER_ODDS = 0.05;
 const OTHER_KIND_ODDS = 0.01;
@@ -36,7 +40,12 @@ export const ODDS = Array.from({length: SOUND_COUNT}, (_, heard) =>
     if (said === heard) {
       return HEARD_RIGHT / CHANCE[heard];
     }
-    if (alike.some(group => group.includes(heard) && group.includes(said))) {
+    const hasBoth = (group: number[]): boolean =>
+      group.includes(heard) && group.includes(said);
+    if (LENGTHS.some(hasBoth)) {
+      return HEARD_OTHER_LENGTH / CHANCE[heard];
+    }
+    if (alike.some(hasBoth)) {
       return ALIKE_ODDS;
     }
     const sameKind = isVowel(heard) === isVowel(said);

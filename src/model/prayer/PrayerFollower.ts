@@ -102,8 +102,12 @@ export class PrayerFollower {
     const green = followed.filter(each => each.right).map(each => each.word);
     const greened = green.filter(each => !painter.isGreen(each));
     this.undo = [...this.undo.slice(-UNDO_DEPTH), {night: this.night, greened}];
+    const isRedChanged = night.red.length !== this.night.red.length;
     this.night = night;
     this.gap = 0;
+    if (isRedChanged) {
+      this.favourStops();
+    }
     return [
       ...painter.redden(night.red),
       ...green.flatMap(each => painter.green(each, rakahOf(night))),
@@ -155,6 +159,7 @@ export class PrayerFollower {
 
   private favourStops(): void {
     const stops = [
+      ...this.night.red.slice(-1),
       lastStop(this.night),
       this.khatmaMove()?.next ?? this.khatma,
     ];

@@ -110,12 +110,31 @@ function leftUnsaid(course: Course, recited: Recited): WordId | null {
     isRunUp ||
     (isFatiha(last) && !isHere) ||
     last - first + 1 < ESTABLISHED ||
-    unheard > LOST_SOUND ||
-    soundsBetween(last + 1, surah.last + 1) <= unheard + WORD_SOUNDS ||
-    ayahDueAfter(last) > ayahOfWord(surah.last);
-  return isFree
+    unheard > LOST_SOUND;
+  return isFree ? null : dueAfter(last, recited);
+}
+
+/**
+ * The first word that he can't have said unheard. Null at the surah's end, and
+ * when a whole ayah may have gone unheard: then which one he left is unknown.
+ */
+function dueAfter(last: WordId, {word, unheard}: Recited): WordId | null {
+  const ayah = ayahAround(last);
+  const end = lastWordOf(ayah);
+  if (
+    ayahDueAfter(last) === ayah.id &&
+    soundsBetween(last + 1, end + 1) > unheard + WORD_SOUNDS
+  ) {
+    return last + 1;
+  }
+  if (end === surahAround(last).last) {
+    return null;
+  }
+  const spare = unheard - soundsBetween(ayahAround(word).firstWord, word);
+  const next = getAyah(ayah.id + 1);
+  return soundsBetween(last + 1, lastWordOf(next) + 1) <= spare
     ? null
-    : Math.max(last + 1, getAyah(ayahDueAfter(last)).firstWord);
+    : next.firstWord;
 }
 
 /** Whether the word repeats the span or goes on from it. */

@@ -98,15 +98,6 @@ export class FakeFiles extends Disk implements Files {
       .filter(name => !name.includes('/'));
   }
 
-  async move(from: string, to: string) {
-    this.use();
-    if (this.pieces.has(to)) {
-      throw new Error(`${to} exists`);
-    }
-    this.pieces.set(to, [this.bytes(from)]);
-    this.pieces.delete(from);
-  }
-
   async remove(path: string) {
     this.use();
     this.pieces.delete(path);

@@ -21,7 +21,7 @@ const LONG_WORD = 12;
 
 /** The interface's font joins lam and alif only when no mark stands between them. */
 function joinLamAlif(text: string): string {
-  return text.replace(/ل([\u064b-\u0652]+)([اأإآ])/g, 'ل$2$1');
+  return text.replace(/ل([\u064b-\u0652]+)ا/g, 'لا$1');
 }
 
 /** The mushaf's word beside what was heard, which is never set in the mushaf's font. */

@@ -15,6 +15,8 @@ export function readMeanings(): string[] {
       .replace(/^\s*\(\d+\)/, '')
       .replace(/\s*\[\d+\]/g, '')
       .replace(/\s+/g, ' ')
+      // Our fonts have the blessing's letters, but not its ligature.
+      .replace(/ﷺ/g, ligature => ligature.normalize('NFKC'))
       .trim(),
   );
 }

@@ -5,11 +5,15 @@ import {
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Column} from '../components/common/Column';
-import {Screen} from '../components/common/Screen';
-import {SearchField} from '../components/common/SearchField';
-import {TopBar} from '../components/common/TopBar';
+import {StyleSheet, View} from 'react-native';
+import {
+  BackButton,
+  Column,
+  Screen,
+  SearchField,
+  TopBar,
+  useIsShort,
+} from '../components/common';
 import {PlaceList} from '../components/Reader/PlaceList';
 import {getPageOutline} from '../model/quran';
 import {search, type Place} from '../model/search';
@@ -20,6 +24,8 @@ export function IndexScreen({
   navigation,
 }: StackScreenProps<'Index'>): ReactElement {
   const {t} = useTranslation('mushaf');
+  // On its side a phone drops the title, to leave a result in view above the keyboard.
+  const short = useIsShort();
   const [text, setText] = useState('');
   // The letter shows at once, and the rows follow when there is time.
   const query = useDeferredValue(text);
@@ -45,16 +51,21 @@ export function IndexScreen({
 
   return (
     <Screen>
-      <Column style={styles.bar}>
-        <TopBar back title={t('index.title')} />
-      </Column>
-      <Column style={styles.search}>
-        <SearchField
-          label={t('index.search')}
-          value={text}
-          onChange={setText}
-          onSubmit={openBest}
-        />
+      {!short && (
+        <Column style={styles.bar}>
+          <TopBar back title={t('index.title')} />
+        </Column>
+      )}
+      <Column style={[styles.search, short && styles.topmost]}>
+        {short && <BackButton />}
+        <View style={styles.field}>
+          <SearchField
+            label={t('index.search')}
+            value={text}
+            onChange={setText}
+            onSubmit={openBest}
+          />
+        </View>
       </Column>
       <PlaceList query={query} onOpen={open} />
     </Screen>
@@ -63,5 +74,7 @@ export function IndexScreen({
 
 const styles = StyleSheet.create({
   bar: {paddingHorizontal: 0},
-  search: {paddingBottom: spacing.sm},
+  search: {flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.sm},
+  topmost: {paddingTop: spacing.sm},
+  field: {flex: 1},
 });

@@ -1,6 +1,6 @@
 import {useCallback, useLayoutEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Screen} from '../components/common/Screen';
+import {Screen} from '../components/common';
 import {useSize} from '../components/MushafPage/useSize';
 import {Book, pagesInView} from '../components/Reader/Book';
 import {MeaningsSheet} from '../components/Reader/MeaningsSheet';

@@ -32,16 +32,21 @@ const saidOfFirstAyah = () =>
     .getAllByLabelText(/^Ayah 1/)[0]
     .props['aria-label'].replace(/\p{M}/gu, '');
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.useRealTimers();
-});
+const nextFrame = () => act(() => jest.runOnlyPendingTimers());
+
+function draw(props) {
+  render(page(props));
+  nextFrame();
+}
+
+jest.useFakeTimers();
+afterEach(() => jest.restoreAllMocks());
 
 test('a green word redraws that word alone, and its wash none', () => {
   const inks = jest.spyOn(ink, 'Ink');
   const labels = jest.spyOn(spoken, 'Spoken');
   const marks = createMarks();
-  render(page({marks}));
+  draw({marks});
   jest.clearAllMocks();
 
   // The last of its ayah, so its marker listens to it too.
@@ -58,13 +63,11 @@ test('a green word redraws that word alone, and its wash none', () => {
 });
 
 test('red, amber and grey each have a line of their own, and are named aloud', () => {
-  render(
-    page({
-      marks: createMarks(
-        word => ['green', 'red', 'amber', 'grey'][word - firstWord] ?? 'plain',
-      ),
-    }),
-  );
+  draw({
+    marks: createMarks(
+      word => ['green', 'red', 'amber', 'grey'][word - firstWord] ?? 'plain',
+    ),
+  });
   const dashes = screen
     .UNSAFE_getAllByType(Line)
     .map(line => String(line.props.strokeDasharray));
@@ -76,7 +79,7 @@ test('red, amber and grey each have a line of their own, and are named aloud', (
 
 test('hidden words are neither drawn nor said, and their markers stay', () => {
   const marks = createMarks(() => 'hidden');
-  render(page({marks}));
+  draw({marks});
   expect(drawn(/^word:/).flatMap(word => word.children)).toEqual([]);
   expect(drawn(/^marker:\d+:plain/)).toHaveLength(15);
   expect(saidOfFirstAyah()).toBe('Ayah 1 · 4 hidden words');
@@ -86,7 +89,6 @@ test('hidden words are neither drawn nor said, and their markers stay', () => {
 });
 
 test('a page drawn ahead takes a line a frame, and never loses one', () => {
-  jest.useFakeTimers();
   render(page({linesPerFrame: 1}));
   for (let frame = 0; frame < 4; frame++) {
     act(() => jest.runOnlyPendingTimers());

@@ -46,6 +46,16 @@ function useSteps(total: number, perFrame: number): number {
   return done;
 }
 
+/** Keeps what nobody sees out of the frame in which a page turns. */
+function NextFrame({children}: {children: ReactElement}): ReactElement | null {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setDue(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return due ? children : null;
+}
+
 function TapTarget({
   geometry,
   onPressWord,
@@ -54,7 +64,8 @@ function TapTarget({
   onPressWord(word: WordId): void;
 }): ReactElement {
   const tap = useTapGesture({
-    runOnJS: true,
+    // Nothing moves, so the page's geometry needn't be copied to the animation thread.
+    disableReanimated: true,
     maxDistance: TAP_SLOP,
     onActivate: ({x, y}) => {
       const word = wordAt(geometry, x, y);
@@ -102,11 +113,13 @@ export function PageDrawing({
         <TapTarget geometry={geometry} onPressWord={onPressWord} />
       )}
       {spoken && steps >= rows.length && (
-        <SpokenPage
-          geometry={geometry}
-          marks={marks}
-          onPressWord={onPressWord}
-        />
+        <NextFrame>
+          <SpokenPage
+            geometry={geometry}
+            marks={marks}
+            onPressWord={onPressWord}
+          />
+        </NextFrame>
       )}
     </View>
   );

@@ -8,10 +8,11 @@ import {
   leaf,
   moved,
   rectangle,
-  repeated,
   roundel,
   scaled,
+  stamped,
   star,
+  type Point,
 } from './shapes';
 
 type Paint = keyof Theme['page'];
@@ -123,17 +124,13 @@ function starLattice(x: number, y: number): {stars: string; hearts: string} {
   const columns = 11;
   const step = (2 * x) / columns;
   const rows = Math.floor((2 * y) / step);
-  const tiled = (path: string): string =>
-    repeated(rows * columns, index =>
-      moved(
-        path,
-        ((index % columns) - (columns - 1) / 2) * step,
-        (Math.floor(index / columns) - (rows - 1) / 2) * ((2 * y) / rows),
-      ),
-    );
+  const centres = Array.from({length: rows * columns}, (_, index): Point => [
+    ((index % columns) + 0.5) * step - x,
+    (Math.floor(index / columns) + 0.5) * ((2 * y) / rows) - y,
+  ]);
   return {
-    stars: tiled(star(8, step / 2, step * 0.383)),
-    hearts: tiled(star(4, step * 0.2, step * 0.07)),
+    stars: stamped(star(8, step / 2, step * 0.383), centres),
+    hearts: stamped(star(4, step * 0.2, step * 0.07), centres),
   };
 }
 

@@ -1,5 +1,5 @@
 /** The figures that the ornaments are made of, as SVG paths about the origin. Each point is written "x,y". */
-type Point = [x: number, y: number];
+export type Point = [x: number, y: number];
 
 const TURN = 2 * Math.PI;
 const POINT = /(-?[\d.]+),(-?[\d.]+)/g;
@@ -29,6 +29,17 @@ export function moved(path: string, right: number, down: number): string {
 export function fourfold(path: string): string {
   const half = path + mapped(path, (x, y) => [-x, y]);
   return half + mapped(half, (x, y) => [x, -y]);
+}
+
+/** A polygon at each of many centres. It is worked out once, as steps from its centre. */
+export function stamped(polygon: string, centres: Point[]): string {
+  let [lastX, lastY] = [0, 0];
+  const steps = mapped(polygon, (x, y) => {
+    const step: Point = [x - lastX, y - lastY];
+    [lastX, lastY] = [x, y];
+    return step;
+  }).toLowerCase();
+  return centres.map(centre => `M${written(centre)}${steps}`).join('');
 }
 
 export function rectangle(x: number, y: number): string {

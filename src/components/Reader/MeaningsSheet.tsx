@@ -19,10 +19,7 @@ import {
   themedStyles,
   typography,
 } from '../../theme';
-import {AppText} from '../common/AppText';
-import {Direction} from '../common/Direction';
-import {IconButton} from '../common/IconButton';
-import {Tappable} from '../common/Tappable';
+import {AppText, Direction, IconButton, Tappable} from '../common';
 
 interface MeaningsSheetProps {
   /** How high it first rises. */
@@ -63,7 +60,7 @@ export function MeaningsSheet({
       onChange={(_, position) => setSunk(position)}
       onClose={onClose}
       style={styles.sheet}>
-      <Meanings key={list.pages[0]} {...list} sunk={sunk} />
+      <Meanings key={`${list.pages} ${height}`} {...list} sunk={sunk} />
     </BottomSheet>
   );
 }
@@ -76,12 +73,14 @@ function Handle(): ReactElement {
     <View style={styles.handle}>
       <View style={styles.grip} />
       <View style={[styles.column, styles.heading]}>
-        <AppText role="heading" variant="strong">
-          {t('meanings.title')}
-        </AppText>
-        <AppText variant="caption" ink="muted" style={styles.credit}>
-          {t('meanings.credit')}
-        </AppText>
+        <View style={styles.names}>
+          <AppText role="heading" variant="strong">
+            {t('meanings.title')}
+          </AppText>
+          <AppText variant="caption" ink="muted">
+            {t('meanings.credit')}
+          </AppText>
+        </View>
         <IconButton
           icon="close"
           label={t('common:close')}
@@ -174,8 +173,14 @@ const useStyles = themedStyles(({colors, shadows, washes}) => ({
     paddingStart: spacing.sm + spacing.md,
     paddingEnd: spacing.xs,
   },
-  credit: {flex: 1},
-  list: {padding: spacing.sm},
+  names: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+  list: {padding: spacing.sm, backgroundColor: colors.surface},
   ayah: {gap: spacing.xs, padding: spacing.md, borderRadius: radii.row},
   marked: {backgroundColor: washes.neutral},
   // Sora lacks the ḥ, ṣ and ʿ of the translation's names. Readex Pro has them.

@@ -10,8 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {listPlaces, search, type Place} from '../../model/search';
 import {COLUMN_WIDTH, spacing} from '../../theme';
-import {Segmented} from '../common/Segmented';
-import {EmptyState} from '../common/States';
+import {EmptyState, Segmented} from '../common';
 import {PlaceRow} from './PlaceRow';
 
 interface PlaceListProps {

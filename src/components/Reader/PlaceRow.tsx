@@ -4,8 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormat, useLanguage} from '../../i18n';
 import {getPageOutline, getSurah, juzOpening} from '../../model/quran';
 import type {Place} from '../../model/search';
-import {AppText} from '../common/AppText';
-import {Row, type RowProps} from '../common/Row';
+import {AppText, Row, type RowProps} from '../common';
 import {QuranText} from '../MushafPage';
 
 interface PlaceRowProps extends Place {
@@ -38,7 +37,7 @@ export const PlaceRow = memo(function RowOfPlace({
           trailing: (
             <View style={styles.end}>
               {!inArabic && (
-                <AppText language="ar" ink="deep">
+                <AppText language="ar" ink="deep" maxFontSizeMultiplier={1.2}>
                   {nameAr}
                 </AppText>
               )}

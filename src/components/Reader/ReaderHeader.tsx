@@ -4,12 +4,14 @@ import {View} from 'react-native';
 import {useFormat} from '../../i18n';
 import {getAyah, getPageOutline, type AyahId} from '../../model/quran';
 import {spacing, themedStyles} from '../../theme';
-import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
-import {IconButton} from '../common/IconButton';
-import {SettingsButton} from '../common/NavigationButtons';
-import {Tappable} from '../common/Tappable';
-import {useIsShort} from '../common/useIsShort';
+import {
+  AppText,
+  Icon,
+  IconButton,
+  SettingsButton,
+  Tappable,
+  useIsShort,
+} from '../common';
 
 interface ReaderHeaderProps {
   page: number;
@@ -38,7 +40,12 @@ export function ReaderHeader({
   const place = t('common:format.place', {juz, page});
 
   return (
-    <View style={[styles.bar, !short && styles.tall]}>
+    <View
+      style={[
+        styles.bar,
+        !short && styles.tall,
+        (short || meaningsOpen) && styles.overScrolling,
+      ]}>
       <Tappable
         aria-label={format.facts(name, place, t('index.open'))}
         onPress={onOpenIndex}
@@ -68,13 +75,16 @@ export function ReaderHeader({
   );
 }
 
-const useStyles = themedStyles(({washes}) => ({
+const useStyles = themedStyles(({colors, washes}) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: spacing.md,
     paddingEnd: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
   },
+  overScrolling: {borderColor: colors.line},
   tall: {paddingVertical: spacing.xs},
   title: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   disc: {

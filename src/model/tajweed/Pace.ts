@@ -1,21 +1,25 @@
 import type {SpokenWord} from './SpokenWord';
 
-/** A consonant and a short vowel, with another such syllable or a long one after it. */
-const SHORT_SYLLABLE = /[ء-ي](?=[aiu][ء-ي][aiuAIU])/g;
+/** From a short vowel to the next vowel, over one or two consonants that no rule draws out. */
+const PLAIN_SYLLABLE = /[aiu](?=[^نمويaiuAIUN]?[ء-ي][aiuAIU])/g;
+/** The counts that reciters give a syllable closed by a consonant. */
+const CLOSED = 1.85;
 const KEPT = 32;
-const FEWEST = 8;
+const FEWEST = 5;
 
 /** The length of one count: what a short syllable has lately taken this reciter. */
 export class Pace {
   private readonly lengths: number[] = [];
 
   hear(spoken: SpokenWord): void {
-    for (const at of spoken.find(SHORT_SYLLABLE)) {
-      const frames = spoken.framesBetween(at, at + 2);
-      if (frames !== null && this.lengths.push(frames) > KEPT) {
-        this.lengths.shift();
+    for (const at of spoken.find(PLAIN_SYLLABLE)) {
+      const next = spoken.vowelFrom(at + 1);
+      const frames = spoken.framesBetween(at, next);
+      if (frames !== null) {
+        this.lengths.push(next === at + 2 ? frames : frames / CLOSED);
       }
     }
+    this.lengths.splice(0, this.lengths.length - KEPT);
   }
 
   /** Null when the length or the pace is not known. */

@@ -3,15 +3,16 @@ import {forceAlign} from '../memorisation/forcedAlignment';
 import type {SaidWord} from '../memorisation/SaidWords';
 import type {Tape} from '../memorisation/Tape';
 import {formIndex, formsOf, toSymbols, type Sound} from '../pronunciation';
-import {SpokenWord, type Junction, type Placed} from './SpokenWord';
+import {stopIn} from './silence';
+import {SpokenWord, type Placed} from './SpokenWord';
 
-/** The closure of a doubled stop is silent too, but not for this long. */
+/** The models mark a sound this many frames after it starts. */
+export const MARK_LAG = 2;
 const LONGEST_CLOSURE = framesIn(0.08);
-const SHORTEST_STOP = framesIn(0.28);
 /** As much of the word before as a rule looks back on. */
 const CONTEXT = 2;
 
-/** The said word's sounds as that start and ending call for them, in the reading that was chosen. */
+/** Where Hafs has two ways, the one that the judge heard stands. */
 function soundsOf(
   {word, form}: SaidWord,
   started: boolean,
@@ -20,6 +21,18 @@ function soundsOf(
   const forms = formsOf(word);
   const hasAlternatives = forms.length > formIndex(true, true) + 1;
   return (hasAlternatives ? form : forms[formIndex(started, paused)]).sounds;
+}
+
+function joinedFrom(before: Placed, placed: Placed): Placed {
+  const start = Math.max(0, before.end - CONTEXT);
+  const first = before.end - start;
+  return {
+    ...placed,
+    symbols: before.symbols.slice(start, before.end) + placed.symbols,
+    marks: [...before.marks.slice(start, before.end), ...placed.marks],
+    first,
+    end: first + placed.end,
+  };
 }
 
 /**
@@ -38,50 +51,66 @@ export class Phrasing {
 
   /** Takes the next word, or null at the end, and gives the one before it. */
   add(next: SaidWord | null): SpokenWord | null {
-    const placed = this.held && this.place(this.held, next);
+    const {held, previous} = this;
+    const isJoinedFrom = !!previous?.isJoined;
+    const own =
+      held && this.isWhole(held, next)
+        ? this.place(held, next, isJoinedFrom)
+        : null;
+    const placed = own && isJoinedFrom ? joinedFrom(previous, own) : own;
     this.held = next;
     this.previous = placed;
     return placed && new SpokenWord(placed, this.tape);
   }
 
-  private junction(said: SaidWord, next: SaidWord | null): Junction {
-    const gap = {from: said.to, to: next?.from ?? this.tape.length};
-    const silent = this.tape.framesOf(gap).filter(frame => !isVoiced(frame));
-    if (silent.length >= SHORTEST_STOP) {
-      return 'stopped';
-    }
-    const goesOn = next?.word === said.word + 1;
-    return goesOn && silent.length <= LONGEST_CLOSURE ? 'joined' : 'unknown';
+  private isWhole(said: SaidWord, next: SaidWord | null): boolean {
+    const {tape} = this;
+    const stretch = {from: said.from, to: next?.to ?? tape.length};
+    return tape.within(stretch).from === said.from && !tape.isBroken(stretch);
   }
 
-  private place(said: SaidWord, next: SaidWord | null): Placed | null {
-    const {tape} = this;
-    const ending = this.junction(said, next);
-    const before = this.previous?.ending === 'joined' ? this.previous : null;
-    const after = ending === 'joined' ? next : null;
-    const paused = ending === 'unknown' ? said.form.paused : !after;
-    const own = soundsOf(said, !before && said.form.started, paused);
+  private ending(
+    said: SaidWord,
+    next: SaidWord | null,
+  ): Pick<Placed, 'stop' | 'isJoined'> {
+    const gap = this.tape.framesOf({
+      from: said.to,
+      to: next?.from ?? this.tape.length,
+    });
+    const stop = stopIn(gap);
+    const silent = gap.filter(frame => !isVoiced(frame)).length;
+    return {
+      stop: stop === null ? null : said.to + stop,
+      isJoined: next?.word === said.word + 1 && silent <= LONGEST_CLOSURE,
+    };
+  }
+
+  private place(
+    said: SaidWord,
+    next: SaidWord | null,
+    isJoinedFrom: boolean,
+  ): Placed | null {
+    const {stop, isJoined} = this.ending(said, next);
+    const after = isJoined ? next : null;
+    const paused = !isJoined && (stop !== null || said.form.paused);
+    const own = soundsOf(said, !isJoinedFrom && said.form.started, paused);
     const sounds = after
       ? [...own, ...soundsOf(after, false, after.form.paused)]
       : own;
-    const stretch = tape.within({from: said.from, to: (after ?? said).to});
-    const alignment = forceAlign(sounds, tape.framesOf(stretch));
-    const isWhole =
-      stretch.from === said.from &&
-      !tape.isBroken({from: said.from, to: next?.to ?? tape.length});
-    if (!alignment || !isWhole) {
-      return null;
-    }
-    const end = before?.end ?? 0;
-    const start = Math.max(0, end - CONTEXT);
-    const lead = before?.marks.slice(start, end) ?? [];
-    return {
-      word: said.word,
-      symbols: (before?.symbols.slice(start, end) ?? '') + toSymbols(sounds),
-      marks: [...lead, ...alignment.starts.map(at => said.from + at)],
-      first: lead.length,
-      end: lead.length + own.length,
-      ending,
-    };
+    const to = stop === null ? (after ?? said).to : stop + MARK_LAG;
+    const frames = this.tape.framesOf({from: said.from, to});
+    const marks = forceAlign(sounds, frames)?.starts.map(at => said.from + at);
+    const symbols = toSymbols(sounds);
+    return marks
+      ? {
+          word: said.word,
+          symbols,
+          marks,
+          first: 0,
+          end: own.length,
+          stop,
+          isJoined,
+        }
+      : null;
   }
 }

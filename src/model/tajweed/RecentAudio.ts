@@ -2,7 +2,6 @@ import {FRAME_SAMPLES, SAMPLE_RATE} from '../audio/frame';
 import type {Stretch} from '../memorisation/Tape';
 
 const KEPT = 40 * SAMPLE_RATE;
-const STEP = FRAME_SAMPLES / 2;
 
 /** The latest samples, of which only short stretches are ever read. */
 export class RecentAudio {
@@ -19,14 +18,14 @@ export class RecentAudio {
     }
   }
 
-  /** The level in decibels of each half frame. Null unless the whole stretch is kept. */
+  /** The level in decibels of each frame. Null unless the whole stretch is kept. */
   levelsOf({from, to}: Stretch): number[] | null {
     const [start, end] = [from * FRAME_SAMPLES, to * FRAME_SAMPLES];
     if (start < Math.max(0, this.length - KEPT) || end > this.length) {
       return null;
     }
-    return Array.from({length: (end - start) / STEP}, (_, step) =>
-      this.levelAt((start + step * STEP) % KEPT),
+    return Array.from({length: to - from}, (_, frame) =>
+      this.levelAt((start + frame * FRAME_SAMPLES) % KEPT),
     );
   }
 
@@ -34,7 +33,7 @@ export class RecentAudio {
   private levelAt(start: number): number {
     const {ring} = this;
     let energy = 1e-10;
-    for (let i = start + 1; i < start + STEP; i++) {
+    for (let i = start + 1; i < start + FRAME_SAMPLES; i++) {
       const change = ring[i] - ring[i - 1];
       energy += change * change;
     }

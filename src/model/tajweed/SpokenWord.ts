@@ -2,9 +2,6 @@ import type {Tape} from '../memorisation/Tape';
 import {SOUNDS} from '../pronunciation';
 import type {WordId} from '../quran';
 
-/** What came between two words. It is `unknown` after a slip or a short hesitation. */
-export type Junction = 'joined' | 'stopped' | 'unknown';
-
 export interface Placed {
   word: WordId;
   /** The sounds that the text calls for, with those of any joined neighbours. */
@@ -14,10 +11,16 @@ export interface Placed {
   /** The word's own sounds are those from `first` up to, and without, `end`. */
   first: number;
   end: number;
-  ending: Junction;
+  /** The frame in which the voice ended, if the reciter stopped on this word. */
+  stop: number | null;
+  /** After a slip or a short hesitation, a word is neither stopped on nor joined. */
+  isJoined: boolean;
 }
 
+/** The frames after the last mark that still belong to the word. */
+const AFTER_LAST = 9;
 const CLEAR = 0.5;
+const LEAST_CLEAR_SHARE = 0.6;
 
 /** A word laid over its frames, ready to be measured. Places count its sounds. */
 export class SpokenWord {
@@ -30,26 +33,31 @@ export class SpokenWord {
   }
 
   /** Where a global pattern starts among the word's own sounds. */
-  find(pattern: RegExp, {first, end} = this.placed): number[] {
-    return Array.from(
-      this.placed.symbols.matchAll(pattern),
-      ({index}) => index,
-    ).filter(at => at >= first && at < end);
+  find(pattern: RegExp): number[] {
+    const {symbols, first, end} = this.placed;
+    const places = Array.from(symbols.matchAll(pattern), ({index}) => index);
+    return places.filter(at => at >= first && at < end);
   }
 
-  /** The sound's highest probability between the marks of two places. */
+  /** The sound's highest probability between the marks of two places. A vowel may be of either length. */
   chanceBetween(symbol: string, before: number, after: number): number {
     const {marks} = this.placed;
-    const sound = SOUNDS.indexOf(symbol);
+    const kinds = /[aiu]/i.test(symbol)
+      ? [symbol.toLowerCase(), symbol.toUpperCase()]
+      : [symbol];
+    const [sound, long] = kinds.map(kind => SOUNDS.indexOf(kind));
     const frames = this.tape.framesOf({
       from: before < 0 ? marks[0] - 1 : marks[before] + 1,
-      to: marks[after] ?? marks[marks.length - 1] + 6,
+      to: marks[after] ?? marks[marks.length - 1] + AFTER_LAST,
     });
-    let highest = -Infinity;
+    let highest = 0;
     for (const {sounds} of frames) {
-      highest = Math.max(highest, sounds[sound]);
+      highest = Math.max(
+        highest,
+        Math.exp(sounds[sound]) + (long ? Math.exp(sounds[long]) : 0),
+      );
     }
-    return Math.exp(highest);
+    return highest;
   }
 
   chanceAt(symbol: string, at: number): number {
@@ -60,6 +68,14 @@ export class SpokenWord {
   isClear(at: number): boolean {
     const symbol = this.placed.symbols.charAt(at);
     return symbol !== '' && this.chanceAt(symbol, at) > CLEAR;
+  }
+
+  /** False when another word was said in its place, whose sounds mean nothing here. */
+  isRecognisable(): boolean {
+    const places = this.find(/./g);
+    const clear = places.filter(at => this.isClear(at));
+    // The fault itself may account for one unclear sound.
+    return clear.length >= LEAST_CLEAR_SHARE * (places.length - 1);
   }
 
   /** Null unless both ends were heard clearly. */

@@ -1,16 +1,23 @@
 import type {SaidWord} from '../memorisation/SaidWords';
 import type {Tape} from '../memorisation/Tape';
 import type {WordId} from '../quran';
-import {maddNotes} from './lengths';
+import {ghunnahNotes, idghamNotes, maddNotes} from './lengths';
 import type {TajweedNote} from './note';
 import {Pace} from './Pace';
 import {Phrasing} from './Phrasing';
+import {qalqalahNotes} from './qalqalah';
 import {RecentAudio} from './RecentAudio';
 import type {SpokenWord} from './SpokenWord';
+import {harakatNotes, tafkhimNotes} from './swaps';
+import {waqfNotes} from './waqf';
 
 export interface WordNotes {
   word: WordId;
   notes: TajweedNote[];
+}
+
+function distinct(notes: TajweedNote[]): TajweedNote[] {
+  return [...new Map(notes.map(note => [JSON.stringify(note), note])).values()];
 }
 
 /** Measures a recitation's tajweed as it streams by. */
@@ -41,8 +48,18 @@ export class TajweedListener {
     if (!spoken) {
       return [];
     }
-    this.pace.hear(spoken);
-    const notes = [...maddNotes(spoken, this.pace)];
-    return [{word: spoken.placed.word, notes}];
+    const {pace, audio} = this;
+    pace.hear(spoken);
+    const notes = [
+      ...idghamNotes(spoken, pace),
+      ...maddNotes(spoken, pace),
+      ...ghunnahNotes(spoken, pace),
+      ...harakatNotes(spoken),
+      ...tafkhimNotes(spoken),
+      ...qalqalahNotes(spoken, audio),
+      ...waqfNotes(spoken, pace),
+    ];
+    const stand = notes.length > 0 && spoken.isRecognisable();
+    return [{word: spoken.placed.word, notes: stand ? distinct(notes) : []}];
   }
 }

@@ -1,0 +1,35 @@
+/** `npm run reciter -- FOLDER`: packs a reciter's recordings for "How it is read". */
+import {basename, join, resolve} from 'node:path';
+import {AYAH_COUNT} from '../../src/model/quran';
+import {ROOT} from '../assets/files';
+import {packReciter} from './packReciter';
+
+const PACK = 'src/assets/reciter';
+const PROGRESS_LINES = 20;
+
+async function main(args: string[]): Promise<void> {
+  if (args.length !== 1 || args[0].startsWith('-')) {
+    throw new Error('Usage: npm run reciter -- FOLDER');
+  }
+  const {ayahs, seconds, bitRate, bytes} = await packReciter({
+    // npm runs a script in the project's root, wherever it was typed.
+    folder: resolve(process.env.INIT_CWD ?? '.', args[0]),
+    target: join(ROOT, PACK),
+    onProgress(step, done, total) {
+      if (done % Math.ceil(total / PROGRESS_LINES) === 0 || done === total) {
+        console.log(`${step}: ${done} of ${total}`);
+      }
+    },
+    onRejected: ({file, reason}) =>
+      console.warn(`Left out ${basename(file)}: ${reason}`),
+  });
+  console.log(
+    `Packed ${ayahs} of ${AYAH_COUNT} ayahs into ${PACK}: ${(seconds / 60).toFixed(1)} minutes` +
+      ` at ${(bitRate / 1000).toFixed(1)} kbit/s, ${(bytes / 1e6).toFixed(1)} MB.`,
+  );
+}
+
+main(process.argv.slice(2)).catch(error => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

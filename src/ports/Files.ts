@@ -8,8 +8,6 @@ export interface Files {
   size(path: string): Promise<number | null>;
   /** The names of a folder's files; none when the folder is missing. */
   list(folder: string): Promise<string[]>;
-  /** Renames in one step. Nothing may exist at `to`. */
-  move(from: string, to: string): Promise<void>;
   /** Removing a missing file succeeds. */
   remove(path: string): Promise<void>;
   /** In lower-case hexadecimal. */

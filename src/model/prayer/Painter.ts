@@ -1,5 +1,5 @@
-import {FATIHA, surahAround} from '../following/places';
-import {WORD_COUNT, type AyahId, type WordId} from '../quran';
+import {FATIHA, lastWordOf, surahAround, wordsFrom} from '../following/places';
+import {WORD_COUNT, getAyah, type AyahId, type WordId} from '../quran';
 import type {PrayerEvent} from './events';
 import {isFatiha} from './spans';
 
@@ -43,10 +43,22 @@ export class Painter {
     return [
       ...before
         .filter(ayah => !red.includes(ayah))
-        .map(ayah => ({type: 'cleared', ayah}) as const),
+        .flatMap(ayah => this.clear(ayah)),
       ...red
         .filter(ayah => !before.includes(ayah))
         .map(ayah => ({type: 'red', ayah}) as const),
+    ];
+  }
+
+  /** The words that he had recited before he slipped get their green back. */
+  private clear(ayah: AyahId): PrayerEvent[] {
+    const whole = getAyah(ayah);
+    const recited = wordsFrom(whole.firstWord, lastWordOf(whole)).filter(word =>
+      this.isGreen(word),
+    );
+    return [
+      {type: 'cleared', ayah},
+      ...recited.map(word => ({type: 'green', word}) as const),
     ];
   }
 }

@@ -3,18 +3,20 @@ import {Tracker} from '../following/Tracker';
 import type {Said} from '../following/Transcript';
 import {getAyah, type AyahId, type WordId} from '../quran';
 import type {PrayerEvent, PrayerView} from './events';
+import {Gaps} from './Gaps';
+import {hearWord} from './hearWord';
 import {khatmaMove, pastFatiha, type KhatmaMove} from './khatmaMove';
 import {
   NEW_NIGHT,
+  coursesOf,
   hearPhrase,
-  hearWord,
   lastStop,
   rakahOf,
   type Night,
 } from './night';
 import {Painter} from './Painter';
 import type {Rakah} from './rakah';
-import {coursesOf, recordKey, rowsOf} from './rows';
+import {recordKey, rowsOf} from './rows';
 import {openingView, viewOf, type Hearing} from './view';
 
 export type {KhatmaMove};
@@ -25,12 +27,6 @@ export interface PrayerOutcome {
 }
 
 const PROMPT_AFTER = framesIn(3);
-/** Of a gap between two heard words, this many seconds are only a breath. */
-const BREATH = 1;
-/** What went unheard may have been recited this much faster than his usual pace. */
-const HASTE = 1.25;
-/** The seconds that an interruption is taken to have lasted, since the audio's clock stood still. */
-const INTERRUPTION = 180;
 const UNDO_DEPTH = 64;
 
 /** Follows a prayer: frames in, and out come the changes to the screen and the record. */
@@ -39,13 +35,12 @@ export class PrayerFollower {
   private readonly khatma: AyahId | null;
   private readonly tracker = new Tracker();
   private readonly painter = new Painter();
+  private readonly gaps = new Gaps();
   private night = NEW_NIGHT;
   /** For each of the latest words, the state before it and what it turned green. */
   private undo: {night: Night; greened: WordId[]}[] = [];
   private hearing: Hearing = {lost: false, silent: false, shared: []};
   private silentFrames = 0;
-  /** The longest gap since the last word, in seconds. */
-  private gap = 0;
 
   /** `khatma` is the locked khatma's next ayah. */
   constructor({khatma}: {khatma: AyahId | null}) {
@@ -71,7 +66,7 @@ export class PrayerFollower {
 
   /** Audio was lost for a while: wherever he is next heard, it is no slip. */
   interrupt(): PrayerEvent[] {
-    this.gap = INTERRUPTION;
+    this.gaps.interrupt();
     this.tracker.interrupt();
     this.listen();
     return this.refresh(this.night);
@@ -85,7 +80,7 @@ export class PrayerFollower {
     if (said.type === 'mistaken') {
       return this.takeBack(said.count);
     }
-    this.gap = Math.max(this.gap, said.gap);
+    this.gaps.add(said.gap);
     if (said.type === 'word') {
       return this.followWord(said.word, said.right);
     }
@@ -96,15 +91,13 @@ export class PrayerFollower {
 
   private followWord(word: WordId, right: boolean): PrayerEvent[] {
     const {painter} = this;
-    const unheard =
-      (Math.max(0, this.gap - BREATH) * HASTE) / this.tracker.secondsPerSound;
+    const unheard = this.gaps.unheardBefore(word, this.tracker.secondsPerSound);
     const {night, followed} = hearWord(this.night, {word, right, unheard});
     const green = followed.filter(each => each.right).map(each => each.word);
     const greened = green.filter(each => !painter.isGreen(each));
     this.undo = [...this.undo.slice(-UNDO_DEPTH), {night: this.night, greened}];
     const isRedChanged = night.red.length !== this.night.red.length;
     this.night = night;
-    this.gap = 0;
     if (isRedChanged) {
       this.favourStops();
     }
@@ -117,6 +110,7 @@ export class PrayerFollower {
   private takeBack(count: number): PrayerEvent[] {
     const undone = this.undo.splice(-count);
     this.night = undone[0].night;
+    this.gaps.takeBack(count);
     return [
       ...this.painter.redden(this.night.red),
       ...undone.flatMap(({greened}) =>
@@ -160,7 +154,7 @@ export class PrayerFollower {
   private favourStops(): void {
     const stops = [
       ...this.night.red.slice(-1),
-      lastStop(this.night),
+      lastStop(coursesOf(this.night)),
       this.khatmaMove()?.next ?? this.khatma,
     ];
     this.tracker.favour(

@@ -1,8 +1,8 @@
 /** Where the imam goes within one rak'ah, and which of his moves are slips. */
-import {ayahAround, lastWordOf, surahAround} from '../following/places';
-import {soundsBetween} from '../following/soundIndex';
-import {ayahOfWord, getAyah, type AyahId, type WordId} from '../quran';
-import {ayahDueAfter, isFatiha, type Span} from './spans';
+import {ayahAround, lastWordOf} from '../following/places';
+import {ayahOfWord, type AyahId, type WordId} from '../quran';
+import type {Span} from './spans';
+import {continues, leftUnsaid} from './unsaid';
 
 export interface Recited {
   word: WordId;
@@ -12,7 +12,7 @@ export interface Recited {
   unheard: number;
 }
 
-export interface Slip {
+interface Departure {
   /** The word that he should have said. Its ayah is red until he has `returned`. */
   due: WordId;
   wentTo: AyahId;
@@ -28,13 +28,15 @@ interface Detour {
 }
 
 export interface Course {
+  /** What the session's earlier rak'ahs hold. */
+  earlier: readonly Span[];
   spans: readonly Span[];
   /** The span that he is in, and his last word there. */
   at: {span: number; word: WordId} | null;
-  slips: readonly Slip[];
+  slips: readonly Departure[];
   detour: Detour | null;
-  /** The detour that he seemed to leave: it goes on if that was only a prompter's voice. */
-  left: Detour | null;
+  /** How things stood before he seemed to return: that may have been a prompter's voice. */
+  beforeReturn: Course | null;
 }
 
 export interface Step {
@@ -43,23 +45,18 @@ export interface Step {
 }
 
 export const NO_COURSE: Course = {
+  earlier: [],
   spans: [],
   at: null,
   slips: [],
   detour: null,
-  left: null,
+  beforeReturn: null,
 };
 
 export const LONGEST_SKIP = 3;
-/** He may take a run-up from this many ayahs before his passage. */
-export const LONGEST_RUN_UP = 10;
 const AYAHS_TO_FOLLOW = 2;
-/** Until a span has this many words, leaving it says more about the app than about him. */
-const ESTABLISHED = 5;
-/** With room for this many unheard sounds, he may have rightly gone anywhere. */
-const LOST_SOUND = 120;
 const SAME_PLACE = 12;
-const WORD_SOUNDS = 10;
+const LONGEST_PROMPT = 6;
 
 export function follow(course: Course, recited: Recited): Step {
   const {word} = recited;
@@ -68,14 +65,11 @@ export function follow(course: Course, recited: Recited): Step {
     const slips = course.slips.map(slip =>
       ayahOfWord(slip.due) === ayah ? {...slip, returned: true} : slip,
     );
-    const back = {...course, slips, detour: null, left: course.detour};
-    return record(back, recited);
+    const beforeReturn = course.detour ? course : null;
+    return record({...course, slips, detour: null, beforeReturn}, recited);
   }
-  if (wasPrompter(course, word)) {
-    const slips = course.slips.map((slip, i, all) =>
-      i === all.length - 1 ? {...slip, returned: false} : slip,
-    );
-    return stray({...course, slips, left: null}, course.left!, recited);
+  if (course.beforeReturn && wasPrompter(course, course.beforeReturn, word)) {
+    return follow(course.beforeReturn, recited);
   }
   const {detour} = course;
   if (detour && isNear(detour, word) && !wentBack(course, word)) {
@@ -91,67 +85,6 @@ export function redAyahs({slips}: Course): AyahId[] {
   return slips.filter(slip => !slip.returned).map(({due}) => ayahOfWord(due));
 }
 
-/** The word that this one should have been, or null when he has done nothing wrong. */
-function leftUnsaid(course: Course, recited: Recited): WordId | null {
-  const {at, spans} = course;
-  const {word, unheard} = recited;
-  if (!at || spans.some(span => continues(span, recited))) {
-    return null;
-  }
-  const {first, last} = spans[at.span];
-  const surah = surahAround(last);
-  const isHere = word >= surah.first && word <= surah.last;
-  const knowsOpening = spans.some(span => isFatiha(span.first));
-  const isRunUp =
-    isHere &&
-    word < first &&
-    (!knowsOpening || ayahOfWord(first) - ayahOfWord(word) <= LONGEST_RUN_UP);
-  const isFree =
-    isRunUp ||
-    (isFatiha(last) && !isHere) ||
-    last - first + 1 < ESTABLISHED ||
-    unheard > LOST_SOUND;
-  return isFree ? null : dueAfter(last, recited);
-}
-
-/**
- * The first word that he can't have said unheard. Null at the surah's end, and
- * when a whole ayah may have gone unheard: then which one he left is unknown.
- */
-function dueAfter(last: WordId, {word, unheard}: Recited): WordId | null {
-  const ayah = ayahAround(last);
-  const end = lastWordOf(ayah);
-  if (
-    ayahDueAfter(last) === ayah.id &&
-    soundsBetween(last + 1, end + 1) > unheard + WORD_SOUNDS
-  ) {
-    return last + 1;
-  }
-  if (end === surahAround(last).last) {
-    return null;
-  }
-  const spare = unheard - soundsBetween(ayahAround(word).firstWord, word);
-  const next = getAyah(ayah.id + 1);
-  return soundsBetween(last + 1, lastWordOf(next) + 1) <= spare
-    ? null
-    : next.firstWord;
-}
-
-/** Whether the word repeats the span or goes on from it. */
-function continues({first, last}: Span, {word, unheard}: Recited): boolean {
-  const ayah = ayahAround(last);
-  if (word < ayahAround(first).firstWord || word > surahAround(last).last) {
-    return false;
-  }
-  const leftOut = word - last - 1;
-  const keptMost =
-    leftOut <= Math.max(3, ayah.wordCount / 2) || last === lastWordOf(ayah);
-  return (
-    ayahOfWord(word) <= ayah.id + (keptMost ? 1 : 0) ||
-    soundsBetween(last + 1, word) <= unheard
-  );
-}
-
 function record(course: Course, recited: Recited): Step {
   const {word} = recited;
   const spans = [...course.spans];
@@ -159,11 +92,24 @@ function record(course: Course, recited: Recited): Step {
     i => spans[i] && continues(spans[i], recited),
   );
   const span = found ?? spans.length;
-  const {first, last} = spans[span] ?? {first: word, last: word};
-  spans[span] = {first: Math.min(first, word), last: Math.max(last, word)};
-  const left = word === lastWordOf(ayahAround(word)) ? null : course.left;
+  const old = spans[span] ?? {
+    first: word,
+    last: word,
+    unheard: recited.unheard,
+  };
+  // Back from a skip, he reaches what he has recited already.
+  const reached = spans.find(
+    ({first}) => first === word + 1 && ayahAround(first).number > 1,
+  );
+  spans[span] = {
+    ...old,
+    first: Math.min(old.first, word),
+    last: Math.max(old.last, reached?.last ?? word),
+  };
+  const beforeReturn =
+    word === lastWordOf(ayahAround(word)) ? null : course.beforeReturn;
   return {
-    course: {...course, spans, at: {span, word}, left},
+    course: {...course, spans, at: {span, word}, beforeReturn},
     followed: [recited],
   };
 }
@@ -182,7 +128,7 @@ function slipFrom(course: Course, due: WordId, recited: Recited): Step {
     {due, wentTo: wentTo.id, returned: false},
   ];
   const detour = {first: word, last: word, held: isSkip ? null : []};
-  return stray({...course, slips, left: null}, detour, recited);
+  return stray({...course, slips, beforeReturn: null}, detour, recited);
 }
 
 function stray(course: Course, {first, held}: Detour, recited: Recited): Step {
@@ -218,13 +164,17 @@ function wentBack({slips, detour}: Course, word: WordId): boolean {
   return detour?.held === null && word < slips[slips.length - 1].due;
 }
 
-function wasPrompter({left, at}: Course, word: WordId): boolean {
+function wasPrompter(
+  {at}: Course,
+  {detour, slips}: Course,
+  word: WordId,
+): boolean {
   return (
-    left !== null &&
     at !== null &&
-    word >= left.first &&
-    isNear(left, word) &&
-    ayahDueAfter(at.word) === ayahOfWord(at.word) &&
-    ayahOfWord(word) !== ayahOfWord(at.word)
+    detour !== null &&
+    at.word - slips[slips.length - 1].due < LONGEST_PROMPT &&
+    ayahOfWord(word) !== ayahOfWord(at.word) &&
+    word >= detour.first &&
+    isNear(detour, word)
   );
 }

@@ -1,7 +1,15 @@
 import {FATIHA, ayahAround} from '../following/places';
-import {AYAH_COUNT, ayahOfWord, getAyah, type AyahId} from '../quran';
-import {LONGEST_RUN_UP, LONGEST_SKIP, type Course} from './course';
+import {
+  AYAH_COUNT,
+  ayahId,
+  ayahOfWord,
+  getAyah,
+  type AyahId,
+  type WordId,
+} from '../quran';
+import {LONGEST_SKIP, type Course} from './course';
 import {ayahDueAfter, surahSpans} from './spans';
+import {LONGEST_RUN_UP} from './unsaid';
 
 export interface KhatmaMove {
   /** Where the next night opens: the start again, once it is `completed`. */
@@ -17,6 +25,9 @@ interface Passage {
   due: AyahId;
   words: number;
 }
+
+/** In words: about three pages. */
+const LONGEST_HOLE = 400;
 
 /** Every rak'ah holds al-Fatiha, so a khatma's own recitation begins after it. */
 export function pastFatiha(position: AyahId): AyahId {
@@ -44,8 +55,10 @@ export function khatmaMove(
   const [longest] = passages
     .filter(({from, due}) => due > from)
     .sort((a, b) => b.words - a.words);
-  const running = own.words > 0 ? own : longest;
-  if (!running || running.due === start) {
+  const running = own.due > start ? own : longest;
+  // Witr often ends with the last three surahs, and that completes nobody's khatma.
+  const isWitr = running !== own && running?.from >= ayahId(112, 1);
+  if (!running || running.due === start || isWitr) {
     return null;
   }
   return {
@@ -55,10 +68,18 @@ export function khatmaMove(
   };
 }
 
-function goesOn(passage: Passage, first: number, due: AyahId): boolean {
+/** A hole, where he skipped or the sound was lost, doesn't end a passage that is under way. */
+function goesOn(passage: Passage, first: WordId, due: AyahId): boolean {
   const ayah = ayahAround(first);
   const ahead = ayah.id - passage.due;
-  return ahead <= 0
-    ? due >= passage.due && (due > passage.due || -ahead <= LONGEST_RUN_UP)
-    : ahead <= LONGEST_SKIP && ayah.surah === getAyah(passage.due).surah;
+  if (ahead <= 0) {
+    return (
+      due > passage.due || (due === passage.due && -ahead <= LONGEST_RUN_UP)
+    );
+  }
+  const awaited = getAyah(passage.due);
+  return passage.words === 0
+    ? ahead <= LONGEST_SKIP && ayah.surah === awaited.surah
+    : first - awaited.firstWord <= LONGEST_HOLE &&
+        ayah.surah <= awaited.surah + (awaited.number > 1 ? 1 : 0);
 }

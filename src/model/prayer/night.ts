@@ -2,97 +2,87 @@
  * A session's rak'ahs, as a pure function of the words and phrases heard. States
  * are never changed in place, so taking words back is going back to an earlier one.
  */
-import {FATIHA, ayahAround, wordsFrom} from '../following/places';
 import type {PhraseName} from '../pronunciation';
-import {
-  AYAH_COUNT,
-  ayahOfWord,
-  getAyah,
-  type AyahId,
-  type WordId,
-} from '../quran';
-import {NO_COURSE, follow, redAyahs, type Course, type Recited} from './course';
+import {AYAH_COUNT, type AyahId, type WordId} from '../quran';
+import {NO_COURSE, type Course, type Recited} from './course';
 import {ayahDueAfter, isFatiha} from './spans';
 
-/** A rak'ah whose recitation has ended. One recited silently has no spans. */
-export interface Closed {
-  course: Course;
-  /** Its tasmi' has been heard. */
-  risen: boolean;
-}
-
 export interface Night {
-  closed: readonly Closed[];
+  /** The rak'ahs whose recitation has ended. One recited silently has no spans. */
+  closed: readonly Course[];
   course: Course;
-  /** The last word followed on the page, since the last takbir. */
-  shown: WordId | null;
-  /** The last phrase since then. */
-  phrase: PhraseName | null;
-  paused: boolean;
-  /** Since a tasmi' or salam, Quran may be a du'a's quotation; the number counts takbirs. */
-  takbirsSinceRising: number | null;
-  /** Consecutive words that aren't yet known to be recitation. */
-  held: readonly Recited[];
   /** The ayahs that are red on the page. One stays so until it is recited, in any rak'ah. */
   red: readonly AyahId[];
-}
-
-export interface NightStep {
-  night: Night;
-  followed: readonly Recited[];
+  /** The last word followed on the page, since the last takbir. */
+  shown: WordId | null;
+  /** The last phrase since that word. */
+  phrase: PhraseName | null;
+  paused: boolean;
+  /** A tasmi' or salam has been heard since the last recitation. */
+  risen: boolean;
+  /** The takbirs since that, or else since the last recitation. */
+  takbirs: number;
+  /** Consecutive words that aren't yet known to be recitation. */
+  held: readonly Recited[];
 }
 
 export const NEW_NIGHT: Night = {
   closed: [],
   course: NO_COURSE,
+  red: [],
   shown: null,
   phrase: null,
   paused: false,
-  takbirsSinceRising: null,
+  risen: false,
+  takbirs: 0,
   held: [],
-  red: [],
 };
 
-const AYAHS_PAST_A_DUA = 4;
-/** Room for this many sounds before 1:2 is long enough for a bow whose takbirs were missed. */
-const MISSED_BOW = 40;
-const SAME_RUN = 8;
-
 export function hearPhrase(night: Night, phrase: PhraseName): Night {
-  const takbirs = night.takbirsSinceRising;
-  switch (phrase) {
-    case 'takbir':
-      return {
-        ...stop(night, phrase),
-        takbirsSinceRising: takbirs === null ? null : takbirs + 1,
-      };
-    case 'tasmi':
-      return rise(stop(night, phrase), takbirs !== 0);
-    case 'salam':
-      return {...rise(stop(night, phrase), false), paused: false};
-    default:
-      return {...night, phrase};
+  if (phrase === 'takbir') {
+    return {...closeRakah(night), takbirs: night.takbirs + 1};
   }
+  if (phrase === 'tasmi' || (phrase === 'tahmid' && night.paused)) {
+    return rise(closeRakah(night));
+  }
+  if (phrase === 'salam') {
+    return {...closeRakah(night), paused: false, risen: true, takbirs: 0};
+  }
+  return {...night, phrase};
 }
 
-export function hearWord(night: Night, recited: Recited): NightStep {
-  const before = night.held[night.held.length - 1];
-  const goesOn = before && Math.abs(recited.word - before.word) < SAME_RUN;
-  const run = [
-    ...(goesOn ? night.held : basmalaBefore(night, recited)),
-    recited,
-  ];
-  return isFatiha(recited.word)
-    ? hearFatiha(night, run, goesOn ? [recited] : run)
-    : hearSurah(night, run);
+export function closeRakah(night: Night): Night {
+  const closed = coursesOf(night);
+  return {
+    ...night,
+    closed,
+    course: {...NO_COURSE, earlier: closed.flatMap(({spans}) => spans)},
+    shown: null,
+    phrase: null,
+    paused: true,
+    held: [],
+  };
+}
+
+/** The first rising belongs to the recited rak'ah; a further one, after takbirs, to a silent one. */
+function rise(night: Night): Night {
+  const isFurther = night.risen || night.closed.length === 0;
+  const silent = isFurther && night.takbirs > 0 ? [NO_COURSE] : [];
+  return {
+    ...night,
+    closed: [...night.closed, ...silent],
+    risen: true,
+    takbirs: 0,
+  };
+}
+
+export function coursesOf({closed, course}: Night): readonly Course[] {
+  return course.at ? [...closed, course] : closed;
 }
 
 /** The ayah at which the last recitation after al-Fatiha stopped. */
-export function lastStop({closed, course}: Night): AyahId | null {
-  for (const {at, spans} of [
-    course,
-    ...closed.map(each => each.course).reverse(),
-  ]) {
+export function lastStop(courses: readonly Course[]): AyahId | null {
+  for (const {at, spans} of [...courses].reverse()) {
     if (at && !isFatiha(at.word)) {
       const due = ayahDueAfter(spans[at.span].last);
       return due < AYAH_COUNT ? due : null;
@@ -107,104 +97,6 @@ export function rakahOf({closed, course, shown}: Night): number {
   return closed.length + (opensAnother ? 2 : 1);
 }
 
-function hasSurah({spans}: Course): boolean {
+export function hasSurah({spans}: Course): boolean {
   return spans.some(({first}) => !isFatiha(first));
-}
-
-function basmalaBefore({phrase}: Night, {word}: Recited): Recited[] {
-  return phrase === 'basmala' && word === FATIHA.opening
-    ? wordsFrom(0, word - 1).map(each => ({
-        word: each,
-        right: true,
-        unheard: MISSED_BOW,
-      }))
-    : [];
-}
-
-/** 1:2 is followed at once, but counts only when more follows: du'as and talks open with it. */
-function hearFatiha(night: Night, run: Recited[], fresh: Recited[]): NightStep {
-  const {word} = run[run.length - 1];
-  const followsSurah = hasSurah(night.course);
-  const mayBeQuoted = followsSurah || night.takbirsSinceRising !== null;
-  const isShown =
-    night.takbirsSinceRising !== 0 &&
-    (!followsSurah || run[0].unheard >= MISSED_BOW);
-  const since = mayBeQuoted ? Math.max(1, ayahOfWord(run[0].word)) : 1;
-  if (ayahOfWord(word) > since) {
-    const counted = recite(followsSurah ? stop(night, null) : night, run);
-    return {night: counted.night, followed: isShown ? fresh : run};
-  }
-  const held = {...night, held: run, phrase: null};
-  return isShown
-    ? {night: {...held, shown: word, paused: false}, followed: fresh}
-    : {night: held, followed: []};
-}
-
-function hearSurah(night: Night, run: Recited[]): NightStep {
-  const ayah = ayahOfWord(run[run.length - 1].word);
-  const mayBeQuoted =
-    night.takbirsSinceRising !== null &&
-    ayah !== lastStop(night) &&
-    ayah - ayahOfWord(run[0].word) + 1 < AYAHS_PAST_A_DUA;
-  return mayBeQuoted
-    ? {night: {...night, held: run}, followed: []}
-    : recite(afterProstration(night), run);
-}
-
-function recite(night: Night, run: readonly Recited[]): NightStep {
-  let {course} = night;
-  const followed: Recited[] = [];
-  for (const recited of run) {
-    const step = follow(course, recited);
-    course = step.course;
-    followed.push(...step.followed);
-  }
-  const shown = course.at?.word ?? null;
-  const said = followed.map(({word}) => ayahOfWord(word));
-  const red = [
-    ...new Set([
-      ...night.red.filter(ayah => !said.includes(ayah)),
-      ...redAyahs(course),
-    ]),
-  ];
-  return {
-    night: {...NEW_NIGHT, closed: night.closed, course, shown, red},
-    followed,
-  };
-}
-
-/** Takbirs after a sajda ayah, with no tasmi', were its prostration: the rak'ah goes on. */
-function afterProstration(night: Night): Night {
-  const last = night.closed[night.closed.length - 1];
-  if (night.course.at || !last?.course.at || last.risen) {
-    return night;
-  }
-  // Some schools prostrate an ayah later than the mushaf's mark.
-  const {id, sajda} = ayahAround(last.course.at.word);
-  return sajda || getAyah(id - 1).sajda
-    ? {...night, closed: night.closed.slice(0, -1), course: last.course}
-    : night;
-}
-
-function stop(night: Night, phrase: PhraseName | null): Night {
-  const {closed, course} = night;
-  return {
-    ...night,
-    closed: course.at ? [...closed, {course, risen: false}] : closed,
-    course: NO_COURSE,
-    shown: null,
-    phrase,
-    paused: true,
-    held: [],
-  };
-}
-
-/** The first rising belongs to the recited rak'ah; a further one may be a silent rak'ah's. */
-function rise(night: Night, maybeSilent: boolean): Night {
-  const closed = night.closed.map(each => ({...each, risen: true}));
-  const isFurther = night.closed[closed.length - 1]?.risen ?? true;
-  if (isFurther && maybeSilent) {
-    closed.push({course: NO_COURSE, risen: true});
-  }
-  return {...night, closed, takbirsSinceRising: 0};
 }

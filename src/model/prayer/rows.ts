@@ -1,16 +1,13 @@
 import {FATIHA, ayahAround} from '../following/places';
-import {ayahOfWord, type AyahId} from '../quran';
+import {soundsBetween} from '../following/soundIndex';
+import {ayahOfWord, getAyah, type AyahId} from '../quran';
 import {LONGEST_SKIP, type Course} from './course';
-import type {Night} from './night';
+import {coursesOf, type Night} from './night';
 import {refOf, type Rakah} from './rakah';
 import {ayahDueAfter, lastAyahOf, surahSpans, toSegment} from './spans';
 
 /** Many imams say al-Fatiha's basmala silently, so 1:2–7 make it complete. */
 const FATIHA_AYAHS = [1, 2, 3, 4, 5, ayahOfWord(FATIHA.last)];
-
-export function coursesOf({closed, course}: Night): Course[] {
-  return [...closed.map(each => each.course), ...(course.at ? [course] : [])];
-}
 
 /** The summary's rows. */
 export function rowsOf(night: Night): Rakah[] {
@@ -58,14 +55,15 @@ export function passedOver(
   if (before.length === 0 || resumed.length === 0) {
     return null;
   }
-  const stop = before[before.length - 1];
-  const start = ayahAround(resumed[0].first);
-  const count = start.id - lastAyahOf(stop) - 1;
-  return count > 0 &&
-    count <= LONGEST_SKIP &&
-    start.surah === ayahAround(stop.last).surah
-    ? {from: start.id - count, to: start.id - 1}
-    : null;
+  const from = lastAyahOf(before[before.length - 1]) + 1;
+  const [{first, unheard}] = resumed;
+  const start = ayahAround(first);
+  const isPassedOver =
+    start.id > from &&
+    start.id - from <= LONGEST_SKIP &&
+    start.surah === getAyah(from).surah &&
+    soundsBetween(getAyah(from).firstWord, first) > unheard;
+  return isPassedOver ? {from, to: start.id - 1} : null;
 }
 
 function holds({spans}: Course, ayah: AyahId): boolean {

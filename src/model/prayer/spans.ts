@@ -6,6 +6,8 @@ import type {Segment} from './rakah';
 export interface Span {
   first: WordId;
   last: WordId;
+  /** How many sounds may have gone unheard just before it. */
+  unheard: number;
 }
 
 /** Fewer words than this, of a longer ayah, don't put it on the record. */
@@ -28,6 +30,7 @@ export function surahSpans(spans: readonly Span[]): Span[] {
   for (const span of spans.filter(({first}) => !isFatiha(first))) {
     const met = [...merged.filter(other => meet(other, span)), span];
     const whole = {
+      ...met[0],
       first: Math.min(...met.map(({first}) => first)),
       last: Math.max(...met.map(({last}) => last)),
     };

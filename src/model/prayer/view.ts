@@ -9,8 +9,8 @@ import {
 } from '../quran';
 import type {PrayerStatus, PrayerView} from './events';
 import {pastFatiha} from './khatmaMove';
-import {lastStop, rakahOf, type Night} from './night';
-import {coursesOf, passedOver} from './rows';
+import {coursesOf, lastStop, rakahOf, type Night} from './night';
+import {passedOver} from './rows';
 
 /** What is known of the sound, beside the words. */
 export interface Hearing {
@@ -55,7 +55,6 @@ export function viewOf(
   const inView = next ?? shown;
   const needsPrompt = slip || (hearing.silent && shown !== null);
   const passed = shown === null ? null : passedOver(coursesOf(night));
-  const mayBeDua = night.takbirsSinceRising !== null;
   return {
     status,
     page: inView === null ? before.page : pageOfWord(inView),
@@ -67,7 +66,7 @@ export function viewOf(
       needsPrompt && next !== null
         ? wordsFrom(next, Math.min(next + PROMPT_WORDS, WORD_COUNT) - 1)
         : [],
-    shared: status === 'searching' && !mayBeDua ? hearing.shared : [],
+    shared: status === 'searching' && !night.risen ? hearing.shared : [],
     wentTo: slip?.wentTo ?? null,
     passedOver:
       passed && course.at && ayahOfWord(course.at.word) <= passed.to + NAMED_FOR
@@ -95,7 +94,7 @@ function dueIn(
   }
   const hasBegun = shown !== null || night.closed.length > 0;
   const awaited =
-    lastStop(night) ??
+    lastStop(coursesOf(night)) ??
     (hasBegun && khatma !== null ? pastFatiha(khatma) : khatma);
   return {awaited, next: awaited === null ? null : getAyah(awaited).firstWord};
 }

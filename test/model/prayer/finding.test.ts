@@ -82,6 +82,13 @@ describe('finding the place', () => {
     expect(prayer.greens).toEqual([...wordsIn('1:2-7'), ...wordsIn('55:21')]);
   });
 
+  it('favours the previous stop', () => {
+    expect(follow(imam().rakah('55:1-12').rakah('55:13')).spans).toEqual([
+      '55:1-12',
+      '55:13-13',
+    ]);
+  });
+
   it('never assumes it: the same opening elsewhere is followed there, without red', () => {
     const prayer = follow(imam().rakah('5:6'), '2:183');
     expect(prayer.coloured('green')).toEqual([

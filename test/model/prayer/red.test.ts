@@ -115,6 +115,28 @@ describe('red', () => {
     },
   );
 
+  it("marks a skip straight after a surah's first ayah", () => {
+    expect(
+      follow(imam().fatiha().recite('112:1').recite('112:3-4')).everRed,
+    ).toEqual(['112:2']);
+  });
+
+  it('takes a skip of four ayahs for a jump, whose words wait', () => {
+    const prayer = follow(imam().recite('67:1-2').recite('67:7'));
+    expect(prayer.everRed).toEqual(['67:3']);
+    expect(prayer.greens).toEqual(wordsIn('67:1-2'));
+    expect(prayer.hear(imam().recite('67:8')).spans).toEqual(['67:1-2 67:7-8']);
+  });
+
+  it('counts what he recited past the skip once he has made it good', () => {
+    const script = imam()
+      .recite('97:1-3')
+      .recite('97:5')
+      .recite('97:4')
+      .recite('112:1-4');
+    expect(follow(script).everRed).toEqual(['97:4']);
+  });
+
   it('marks an ayah skipped in al-Fatiha', () => {
     const prayer = follow(
       imam().takbirs(1).recite('1:2-4').recite('1:6-7').recite('112:1-4'),
@@ -207,6 +229,12 @@ describe('never red', () => {
     expect(prayer.everRed).toEqual([]);
     expect(prayer.spans).toEqual([spans]);
     expect(prayer.view.status).toBe('following');
+  });
+
+  it("lets him go back over the previous rak'ah's passage", () => {
+    expect(
+      follow(imam().rakah('78:1-16').rakah('78:17-19', '78:1-20')).everRed,
+    ).toEqual([]);
   });
 
   it('stays Following through a breath', () => {

@@ -32,14 +32,13 @@ export interface Step extends Stretch {
   open: boolean;
 }
 
-const T = (globalThis as any).JT ?? {};
-const BEAM_WIDTH = T.width ?? 18;
+const BEAM_WIDTH = 18;
 /** A step is settled once this many sounds have followed it. */
-const LAG = T.lag ?? 14;
+const LAG = 14;
 /** The whole Quran is searched while the last few sounds fit this badly. */
 const MISFIT = {sounds: 12, gain: 12};
-const RECOGNISED_GAIN = T.recognised ?? 3.5;
-const LEAN = T.lean ?? 1.5;
+const RECOGNISED_GAIN = 3.5;
+const LEAN = 1.5;
 const BREATH = framesIn(0.4);
 /** What a far place costs, in the range and outside it. It needs more sounds than one wrong word has. */
 const JUMP = {inside: 20, outside: 26, sounds: 22};
@@ -50,9 +49,9 @@ function isRecognised({node, gain}: Visit): boolean {
 
 /** A student is most likely saying the text, so the less sure a sound is, the more that counts. */
 function leaningToText(sound: HeardSound): HeardSound {
-  const bonus = LEAN * (1 - sound.certainty) + (T.flat ?? 0);
-  const gains = sound.gains.map(gain => Math.max(gain, T.floor ?? -9) + bonus);
-  gains[BLANK] = Math.max(sound.gains[BLANK], T.floor ?? -9);
+  const bonus = LEAN * (1 - sound.certainty);
+  const gains = sound.gains.map(gain => gain + bonus);
+  gains[BLANK] = sound.gains[BLANK];
   return {...sound, gains};
 }
 

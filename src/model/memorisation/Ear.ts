@@ -1,38 +1,57 @@
 import type {Frame} from '../audio/frame';
 import {formsOf, type Form, type Sound} from '../pronunciation';
 import type {WordId} from '../quran';
-import {compare, optional, type Comparison} from './comparison';
-import {clearlyHeard, misfitOf, supportOf} from './evidence';
-import {breathsOf, clarityOf, isFirm, type Stretch, type Tape} from './Tape';
+import {compare, optional} from './comparison';
+import {
+  anotherWord,
+  isCutShort,
+  misfitOf,
+  mispronunciation,
+  supportOf,
+} from './evidence';
+import {lexicon} from './lexicon';
+import {
+  PAUSE,
+  breathsOf,
+  clarityOf,
+  isFirm,
+  type Stretch,
+  type Tape,
+} from './Tape';
 
-/** One attempt at a word, from its first sound to its last. */
-export interface Hearing extends Stretch {
+interface Fit extends Stretch {
   /** The allowed form that fits best. */
   form: Form;
-  /** The form, changed only where the audio speaks clearly against it. */
+  /** The form's own sounds, unless the audio speaks clearly against them. */
   heard: readonly Sound[];
-  /** How clearly the stretch was heard, whatever was said in it. */
-  confidence: number;
-  /** How many sounds the model marked in it. */
-  peaks: number;
   /** The share of the form's sounds that were the model's best guess. */
   support: number;
   /** How strongly, for each sound, the model's best guess left the form. */
   misfit: number;
+  cutShort: boolean;
 }
 
-const T = (globalThis as any).JT ?? {};
+/** One attempt at a word, from its first sound to its last. */
+export interface Hearing extends Fit {
+  /** How clearly the stretch was heard, whatever was said in it. */
+  confidence: number;
+  /** How many sounds the model marked in it. */
+  peaks: number;
+}
+
+/**
+ * The log-odds by which the audio must speak against a word. They rise with the
+ * model's misfit with this voice, and before a pause, where a voice fades.
+ */
+export const NEEDED = {always: 6, perMisfit: 12, beforePause: 2.5};
+/** Sounds that make no word are believed only when heard this clearly. */
+const NON_WORD_CONFIDENCE = 0.89;
+/** What is assumed of a new voice, as if `words` had been heard, and the words that are remembered. */
+const MISFIT = {assumed: 0.3, words: 3, memory: 30, most: 1.5};
 /** How many frames beyond its own peaks a word's sounds may lie. */
 const REACH = 10;
 /** The sounds of a "wa" or a "fa" and the like, added before a word. */
-const LONGEST_PREFIX = 3;
-/** What is assumed of a new voice, as if `words` had been heard, and the words that are remembered. */
-const MISFIT = {
-  assumed: T.assumed ?? 0.3,
-  words: T.prior ?? 3,
-  memory: 30,
-  most: T.mostMisfit ?? 1.5,
-};
+const LONGEST_PREFIX = 2;
 
 /** Hears words on the tape, and learns how far to trust the model with this voice in this room. */
 export class Ear {
@@ -42,6 +61,7 @@ export class Ear {
 
   constructor(tape: Tape) {
     this.tape = tape;
+    lexicon();
   }
 
   /** The word before this one ended at frame `free`. */
@@ -58,72 +78,83 @@ export class Ear {
     return clean ?? whole;
   }
 
-  private hearAll(word: WordId, stretch: Stretch, free: number): Hearing {
-    const firm = this.tape.soundsOf(stretch).filter(isFirm);
-    const own =
-      firm.length > 0
-        ? {from: firm[0].frame, to: firm[firm.length - 1].frame + 1}
-        : stretch;
-    const marked = this.tape.soundsOf(own);
-    const clarity = {confidence: clarityOf(marked), peaks: marked.length};
-    const forms = formsOf(word);
-    const exact = forms.find(
-      ({sounds}) =>
-        sounds.length === firm.length &&
-        sounds.every((sound, i) => sound === firm[i].likeliest),
-    );
-    const earliest = Math.max(free, own.from - REACH);
-    const loose = this.tape
-      .soundsOf({from: earliest, to: own.from})
-      .filter(isFirm);
-    if (exact && loose.length === 0) {
-      return {
-        ...own,
-        form: exact,
-        heard: exact.sounds,
-        ...clarity,
-        support: 1,
-        misfit: 0,
-      };
-    }
-    const {start, frames} = this.framesAround(
-      {from: loose.slice(-LONGEST_PREFIX)[0]?.frame ?? own.from, to: own.to},
-      earliest,
-    );
-    const comparison: Comparison = compare(forms, frames);
-    const {form, starts} = comparison;
-    return {
-      from: Math.min(start + starts[0], own.to - 1),
-      to: start + Math.min(starts[starts.length - 1] + 1, frames.length),
-      form,
-      heard: clearlyHeard(comparison, this.misfit),
-      ...clarity,
-      support: supportOf(comparison),
-      misfit: misfitOf(comparison),
-      ...{debug: {comparison, voice: this.misfit}},
-    };
-  }
-
   learnFrom({misfit}: Hearing): void {
     this.words = Math.min(this.words + 1, MISFIT.memory);
     this.misfit += (Math.min(misfit, MISFIT.most) - this.misfit) / this.words;
   }
 
-  /** The word answers for its own frames and a loose prefix; those around them it may use. */
-  private framesAround(
+  private hearAll(word: WordId, stretch: Stretch, free: number): Hearing {
+    const {tape} = this;
+    const firm = tape.soundsOf(stretch).filter(isFirm);
+    const own =
+      firm.length > 0
+        ? {from: firm[0].frame, to: firm[firm.length - 1].frame + 1}
+        : stretch;
+    const marked = tape.soundsOf(own);
+    const confidence = clarityOf(marked);
+    const earliest = Math.max(free, own.from - REACH);
+    const loose = tape.soundsOf({from: earliest, to: own.from}).filter(isFirm);
+    const said = [...loose.slice(-LONGEST_PREFIX), ...firm];
+    const answered = {from: said[0]?.frame ?? own.from, to: own.to};
+    const forms = formsOf(word);
+    const form = forms.find(
+      ({sounds}) =>
+        sounds.length === said.length &&
+        sounds.every((sound, i) => sound === said[i].likeliest),
+    );
+    const fit = form
+      ? {
+          ...answered,
+          form,
+          heard: form.sounds,
+          support: 1,
+          misfit: 0,
+          cutShort: false,
+        }
+      : this.weigh(forms, answered, earliest, confidence);
+    return {...fit, confidence, peaks: marked.length};
+  }
+
+  private weigh(
+    forms: readonly Form[],
     own: Stretch,
     earliest: number,
-  ): {start: number; frames: Frame[]} {
-    const {tape} = this;
-    const next = tape.soundsOf({from: own.to, to: own.to + REACH}).find(isFirm);
-    const around = tape.within({
+    confidence: number,
+  ): Fit {
+    const next = this.tape
+      .soundsOf({from: own.to, to: own.to + PAUSE})
+      .find(isFirm);
+    const around = this.tape.within({
       from: earliest - 1,
-      to: next ? next.frame + 1 : own.to + REACH,
+      to: Math.min(own.to + REACH, (next?.frame ?? Infinity) + 1),
     });
-    const frames = tape.framesOf(around).map((frame, i) => {
+    const comparison = compare(forms, this.framesOf(own, around));
+    const {form, starts} = comparison;
+    const needed =
+      NEEDED.always +
+      NEEDED.perMisfit * this.misfit +
+      (next ? 0 : NEEDED.beforePause);
+    const heard =
+      anotherWord(comparison, forms, needed) ??
+      (confidence >= NON_WORD_CONFIDENCE
+        ? mispronunciation(comparison, needed)
+        : null);
+    return {
+      from: Math.min(around.from + starts[0], own.to - 1),
+      to: Math.min(around.from + starts[starts.length - 1] + 1, around.to),
+      form,
+      heard: heard ?? form.sounds,
+      support: supportOf(comparison),
+      misfit: misfitOf(comparison),
+      cutShort: isCutShort(comparison),
+    };
+  }
+
+  /** The word answers for its own frames; those around them it may use. */
+  private framesOf(own: Stretch, around: Stretch): Frame[] {
+    return this.tape.framesOf(around).map((frame, i) => {
       const at = around.from + i;
       return at >= own.from && at < own.to ? frame : optional(frame);
     });
-    return {start: around.from, frames};
   }
 }

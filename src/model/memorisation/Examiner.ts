@@ -1,6 +1,6 @@
 import {framesIn, type Frame} from '../audio/frame';
 import type {WordId} from '../quran';
-import {Aligner, type Step} from './Aligner';
+import {Aligner} from './Aligner';
 import {Judge} from './Judge';
 import {Marker} from './Marker';
 import {Marksheet, type Correcting} from './Marksheet';

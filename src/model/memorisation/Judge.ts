@@ -17,7 +17,6 @@ export interface Attempt {
   hearing: Hearing;
 }
 
-const T = (globalThis as any).JT ?? {};
 const LEAST_SIMILARITY: Record<Strictness, number> = {
   easy: 0.7,
   normal: 0.85,
@@ -25,15 +24,17 @@ const LEAST_SIMILARITY: Record<Strictness, number> = {
 };
 const LEAST_CONFIDENCE = 0.4;
 /** Green needs evidence of its own, not just the lack of any against it. */
-const LEAST_SUPPORT = T.support ?? 0.25;
+const LEAST_SUPPORT = 0.25;
 /** How far to either side of left-out words their neighbours are listened to. */
 const NEIGHBOURS = framesIn(0.6);
 /** A voice this early was speaking before the microphone opened, which can cost this many words. */
 const OPENING = {frames: framesIn(0.5), words: 2};
 /** Words may hide in a stretch with this many frames, and this many faint peaks, for each sound. */
-const DROWNED = {frames: 2, peaks: 0.05};
+const DROWNED = {frames: 3, peaks: 0.05};
 /** With a smaller share of their sounds, nothing was said in the words' place. */
 const LEAST_SAID = 0.3;
+/** Nobody recites faster. */
+const FEWEST_FRAMES_A_SOUND = 1.5;
 const MOST_ALIGNED_SOUNDS = 100;
 
 /** Gives verdicts on stretches of the tape. */
@@ -53,7 +54,9 @@ export class Judge {
   /** Judges the stretch as that word. The word before it ended at frame `free`. */
   attempt(word: WordId, stretch: Stretch, free: number): Attempt {
     const hearing = this.ear.hear(word, stretch, Math.min(free, stretch.from));
-    const verdict = this.verdictOn(word, hearing);
+    const verdict = this.hadNoTime(hearing, stretch)
+      ? MISSED
+      : this.verdictOn(word, hearing);
     const isCutOff =
       verdict.status !== 'green' &&
       (this.followsBreak(stretch) ||
@@ -79,25 +82,13 @@ export class Judge {
     const unheard = excuse ?? (isClear ? MISSED : UNCLEAR);
     const said = tape.soundsOf(between).filter(isFirm).length;
     if (excuse || said < LEAST_SAID * soundsIn(range)) {
-      T.passed?.(
-        range.first,
-        range.last,
-        between,
-        clarityOf(tape.soundsOf(widened(between))),
-        this.ear.hear(range.first, between, between.from),
-      );
       return words.map(() => unheard);
     }
-    return this.shareOut(range, between).map((stretch, i) => {
-      T.attempt?.(
-        words[i],
-        this.attempt(words[i], stretch, stretch.from),
-        'passed',
-      );
-      return tape.soundsOf(stretch).some(isFirm)
+    return this.shareOut(range, between).map((stretch, i) =>
+      tape.soundsOf(stretch).some(isFirm)
         ? this.attempt(words[i], stretch, stretch.from).verdict
-        : unheard;
-    });
+        : unheard,
+    );
   }
 
   /** Why words may have gone unheard here though they were said. */
@@ -115,6 +106,23 @@ export class Judge {
       sounds.length >= Math.max(2, DROWNED.peaks * soundsIn(range)) &&
       clarityOf(sounds) < LEAST_CONFIDENCE;
     return isDrowned ? UNCLEAR : null;
+  }
+
+  /** The model may give a trace of a word that it expects, between two that leave it no room. */
+  private hadNoTime({form, support}: Hearing, stretch: Stretch): boolean {
+    if (support >= LEAST_SUPPORT) {
+      return false;
+    }
+    const firm = this.tape.soundsOf(widened(stretch)).filter(isFirm);
+    const before = firm.filter(({frame}) => frame < stretch.from).at(-1);
+    const after = firm.find(({frame}) => frame >= stretch.to);
+    const isTrace = !this.tape.soundsOf(stretch).some(isFirm);
+    const perSound = isTrace ? DROWNED.frames : FEWEST_FRAMES_A_SOUND;
+    const room = (after?.frame ?? Infinity) - (before?.frame ?? -Infinity);
+    return (
+      room <= perSound * (form.sounds.length + 1) &&
+      clarityOf(firm) >= LEAST_CONFIDENCE
+    );
   }
 
   private followsBreak({to}: Stretch): boolean {

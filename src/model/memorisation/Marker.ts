@@ -16,7 +16,6 @@ interface Detour {
   steps: Step[];
 }
 
-const T = (globalThis as any).JT ?? {};
 /** A run-up to the range, or a skip, is no longer than this. */
 const NEAR_AYAHS = {before: 2, ahead: 3};
 /** How many words may be missing between two that are still one run. */
@@ -50,7 +49,6 @@ export class Marker {
 
   take(steps: readonly Step[]): void {
     for (const step of steps) {
-      T.step?.(step);
       if (step.kind === 'aside') {
         this.takeAside(step);
       } else if (step.kind === 'phrase') {
@@ -129,7 +127,6 @@ export class Marker {
     // Sounds left over from a wrong word are no part of the next.
     const follows = word === this.due && !this.wasWrong;
     const attempt = judge.attempt(word, step, follows ? this.free : step.from);
-    T.attempt?.(word, attempt, step.open ? 'open' : 'word');
     if ((next === null || next <= word) && !this.standsAlone(attempt)) {
       return;
     }
@@ -172,7 +169,6 @@ export class Marker {
       return;
     }
     const attempt = this.judge.attempt(due, step, this.free);
-    T.attempt?.(due, attempt, 'aside');
     if (isTry(attempt) && this.standsAlone(attempt)) {
       sheet.mark(due, attempt.verdict, {...step, word: due});
       this.moveOn(due, attempt);
@@ -238,13 +234,13 @@ export class Marker {
 }
 
 /** A word that is only begun may be taken up again, which is no mistake. */
-function breaksOff({verdict, hearing: {form, heard, peaks}}: Attempt): boolean {
-  const isBeginning =
-    heard.length < form.sounds.length &&
-    heard.every((sound, i) => sound === form.sounds[i]);
+function breaksOff({
+  verdict,
+  hearing: {form, cutShort, peaks},
+}: Attempt): boolean {
   const fewest = verdict.status === 'red' ? TRY.fewestSounds : Infinity;
   return (
-    (isBeginning && verdict.status !== 'green') ||
+    (cutShort && verdict.status !== 'green') ||
     peaks < Math.min(fewest, 0.6 * form.sounds.length)
   );
 }

@@ -1,7 +1,13 @@
 import type {Arc, Graph} from '../following/Beam';
-import {ayahAround, surahAround} from '../following/places';
+import {FATIHA, ayahAround, surahAround} from '../following/places';
 import {readingsOf} from '../following/readings';
-import {formIndex, phraseForms, toSounds, type Sound} from '../pronunciation';
+import {
+  formIndex,
+  phraseForms,
+  toSounds,
+  type PhraseName,
+  type Sound,
+} from '../pronunciation';
 import {AYAH_COUNT, getAyah, type WordId} from '../quran';
 import type {WordRange} from './range';
 
@@ -30,26 +36,27 @@ const COST = {
   aside: 5,
   phrase: 6,
   openingPhrase: 1,
-  ahead: [0, 6, 8, 9, 10, 11],
+  ahead: [0, 4.5, 7.5, 9, 10, 11],
   /** An aside in a word's place is a wrong word: one mistake, not two. */
   aheadOfAside: [0, 2, 4, 6, 7, 8],
-  back: [5, 5, 5.5, 6, 6.5, 7, 7, 7.5, 7.5, 8],
+  back: [4, 4, 4, 5, 6, 6.5, 7, 7, 7.5, 8],
   /** To the opening of an ayah, from two before this one to three after it. */
-  ayahs: [8, 6, 5, 9, 11, 12],
+  ayahs: [8, 6, 4, 9, 11, 12],
   startOver: 8,
   /** From anywhere to the awaited word, the three before it and the four after. */
   home: [8, 7, 6, 3, 8, 9, 10, 11],
   homeAyah: 6,
   /** People draw breath before they go back or try again. */
-  backInOneBreath: 5,
+  backInOneBreath: 6,
 };
-Object.assign(COST, (globalThis as any).JT?.cost);
 /** Where two ayahs are the same, he said the one that was due and skipped afterwards. */
 const LATER_SKIP_BONUS = 0.001;
 
-/** What is said around a recitation, and is no mistake. */
-function phrases(): Sound[][] {
-  const openings = (['istiadha', 'basmala'] as const).map(name =>
+/** What is said around a recitation, and is no mistake. In 1:1 the basmala is the text. */
+function phrasesAround({first}: WordRange): Sound[][] {
+  const names: PhraseName[] =
+    first === FATIHA.first ? ['istiadha'] : ['istiadha', 'basmala'];
+  const openings = names.map(name =>
     phraseForms(name).flatMap(
       (forms, i, all) => forms[formIndex(i === 0, i === all.length - 1)].sounds,
     ),
@@ -63,13 +70,14 @@ function phrases(): Sound[][] {
 /** What a student may say next: go on, go back, skip, or say something else. */
 export class RecitationGraph implements Graph {
   private readonly range: WordRange;
-  private readonly phrases = phrases();
+  private readonly phrases: Sound[][];
   private readonly arcs = new Map<number, Arc[]>();
   private home: WordId;
   private afterBreath = true;
 
   constructor(range: WordRange) {
     this.range = range;
+    this.phrases = phrasesAround(range);
     this.home = range.first;
   }
 

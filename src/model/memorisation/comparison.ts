@@ -14,13 +14,15 @@ export interface Departure {
 
 export interface Comparison {
   form: Form;
+  /** The frames given, and any that the form lacked. */
+  frames: Frame[];
   departures: Departure[];
   /** The frame of each of the form's sounds. */
   starts: number[];
 }
 
 /** No model is as sure as it says: one sound's odds count up to this much. */
-const MOST_ODDS = (globalThis as any).JT?.most ?? 14;
+const MOST_ODDS = 18;
 const EVEN = Math.log(0.5);
 
 /** Stands in for frames that a word needs and didn't take. */
@@ -29,7 +31,7 @@ const NO_SOUND: Frame = {
   voice: 0,
 };
 
-function likeliestOf({sounds}: Frame): Sound {
+export function likeliestOf({sounds}: Frame): Sound {
   return sounds[BLANK] > EVEN ? BLANK : sounds.indexOf(Math.max(...sounds));
 }
 
@@ -55,7 +57,7 @@ export function compare(forms: readonly Form[], frames: Frame[]): Comparison {
   }
   const {form, alignment} = best;
   const departures = departuresOf(form.sounds, alignment, frames);
-  return {form, departures, starts: alignment.starts};
+  return {form, frames, departures, starts: alignment.starts};
 }
 
 /** A run of frames in which the model's best guess is one sound. */

@@ -34,6 +34,10 @@ describe('around the range', () => {
     expect(new Student('1:1-2').recite('1:2').page).toBe('RRRR GGGG');
   });
 
+  test('1:1 is scored though a noise runs into it', () => {
+    expectFlawless(new Student('1:1').sounds('خaخaخ').recite('1:1'));
+  });
+
   test('talk before the first word', () => {
     expectFlawless(new Student('67:1').talk(1).talk(8).recite('67:1'));
   });

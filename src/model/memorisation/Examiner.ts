@@ -4,6 +4,7 @@ import {Aligner} from './Aligner';
 import {Judge} from './Judge';
 import {Marker} from './Marker';
 import {Marksheet, type Correcting} from './Marksheet';
+import {Preview} from './Preview';
 import type {WordRange} from './range';
 import {SaidWords, type OnSaid} from './SaidWords';
 import type {Strictness} from './session';
@@ -27,6 +28,7 @@ export class Examiner {
   readonly marker: Marker;
   private readonly aligner: Aligner;
   private readonly said: SaidWords;
+  private readonly fresh: Preview;
   private lastSound = 0;
 
   constructor({
@@ -38,11 +40,9 @@ export class Examiner {
     this.sheet = new Marksheet(range, correcting);
     this.aligner = new Aligner(range);
     this.said = new SaidWords(onSaid);
-    this.marker = new Marker(
-      this.sheet,
-      new Judge(this.tape, strictness),
-      this.said,
-    );
+    const judge = new Judge(this.tape, strictness);
+    this.marker = new Marker(this.sheet, judge, this.said);
+    this.fresh = new Preview(this.sheet, judge);
   }
 
   /** True when the frames held a new sound or the start of a pause. */
@@ -70,9 +70,11 @@ export class Examiner {
     this.marker.take(this.aligner.flush());
   }
 
-  /** The words that are right so far, but too fresh to be marked. `known` aren't judged again. */
-  preview(known: readonly WordId[]): WordId[] {
-    return this.marker.preview(this.aligner.unsettled(), known);
+  /** The words that are right so far, but too fresh to be marked. */
+  preview(): WordId[] {
+    return this.marker.detour
+      ? []
+      : this.fresh.rightAmong(this.aligner.unsettled());
   }
 
   finish(): void {

@@ -127,7 +127,7 @@ export class LiveRecitation {
   private show(): WordChange[] {
     const {examiner} = this.pass;
     const wasFresh = this.fresh;
-    this.fresh = this.ended ? [] : examiner.preview(wasFresh);
+    this.fresh = this.ended ? [] : examiner.preview();
     const changes: WordChange[] = [];
     for (const word of [
       ...examiner.sheet.takeChanged(),

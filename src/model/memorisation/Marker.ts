@@ -66,34 +66,6 @@ export class Marker {
     this.due = this.sheet.focus;
   }
 
-  preview(steps: readonly Step[], known: readonly WordId[]): WordId[] {
-    const {sheet} = this;
-    const right: WordId[] = [];
-    steps.forEach((step, i) => {
-      const {kind, word, progress, gain, open} = step;
-      const hole = word - (right.at(-1) ?? sheet.focus - 1) - 1;
-      const isNext = hole === 0 || (hole === 1 && !sheet.blocking && !open);
-      if (
-        kind !== 'word' ||
-        !isNext ||
-        word > sheet.range.last ||
-        this.detour
-      ) {
-        return;
-      }
-      const free = steps[i - 1]?.to ?? this.free;
-      if (
-        known.includes(word) ||
-        (progress === 1 &&
-          gain > 0 &&
-          this.judge.attempt(word, step, free).verdict.status === 'green')
-      ) {
-        right.push(word);
-      }
-    });
-    return right;
-  }
-
   private isNear(word: WordId): boolean {
     const {range, focus, results} = this.sheet;
     const {id, surah} = ayahAround(word);

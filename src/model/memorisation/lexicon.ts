@@ -1,6 +1,7 @@
 /** The Quran's different words, as a tree that grows where it is searched. */
 import type {Frame} from '../audio/frame';
-import {BLANK, usualReading, type Sound} from '../pronunciation';
+import {BLANK, SOUNDS, usualReading, type Sound} from '../pronunciation';
+import {likeliestOf} from './comparison';
 
 export interface Match {
   sounds: Sound[];
@@ -25,11 +26,11 @@ interface Reach {
   branch: Branch;
   on: number[];
   after: number[];
-  least: number;
 }
 
 /** Words that cost this much more than the best are kept too. */
 const SLACK = 2;
+const PLAINLY_BLANK = Math.log(0.97);
 
 let tree: Branch | undefined;
 
@@ -70,47 +71,85 @@ function extend(
   costs: number[],
   blanks: number[],
 ): Reach {
-  const isDoubled = branch.sound === from.branch.sound;
-  const [on, after] = [[Infinity], [Infinity]];
+  const joined = branch.sound === from.branch.sound ? from.after : from.on;
+  const on = [Infinity];
+  const after = [Infinity];
   for (let at = 0; at < costs.length; at++) {
-    const joined = isDoubled ? Infinity : from.on[at];
-    on.push(Math.min(on[at], from.after[at], joined) + costs[at]);
-    after.push(Math.min(on[at], after[at]) + blanks[at]);
+    on[at + 1] = Math.min(on[at], from.after[at], joined[at]) + costs[at];
+    after[at + 1] = (on[at] < after[at] ? on[at] : after[at]) + blanks[at];
   }
-  return {branch, on, after, least: Math.min(...on)};
+  return {branch, on, after};
+}
+
+/** The children whose sound can be reached within the budget, cheapest first. */
+function promising(
+  {branch, on, after}: Reach,
+  costs: number[][],
+  budget: number,
+): {child: Branch; least: number}[] {
+  const frames: number[] = [];
+  const spent: number[] = [];
+  for (let at = 0; at < on.length - 1; at++) {
+    if (on[at] < budget || after[at] < budget) {
+      frames.push(at);
+      spent.push(Math.min(on[at], after[at]));
+    }
+  }
+  const found = [];
+  for (const child of childrenOf(branch)) {
+    const own = costs[child.sound];
+    let least = budget;
+    for (let i = 0; i < frames.length; i++) {
+      const cost = spent[i] + own[frames[i]];
+      least = cost < least ? cost : least;
+    }
+    if (least < budget) {
+      found.push({child, least});
+    }
+  }
+  return found.sort((a, b) => a.least - b.least);
+}
+
+/** Each sound's cost in each frame. One frame stands for a run of plainly blank ones. */
+function costsIn(frames: readonly Frame[]): number[][] {
+  const costs = SOUNDS.map((): number[] => []);
+  frames.forEach(({sounds}, at) => {
+    const isRepeat =
+      sounds[BLANK] > PLAINLY_BLANK &&
+      frames[at - 1]?.sounds[BLANK] > PLAINLY_BLANK;
+    if (!isRepeat) {
+      const top = sounds[likeliestOf(frames[at])];
+      costs.forEach((row, sound) => row.push(top - sounds[sound]));
+    }
+  });
+  return costs;
 }
 
 /** The words that fit these frames best, among those that cost less than `budget`. */
 export function wordsLike(frames: readonly Frame[], budget: number): Match[] {
-  const tops = frames.map(({sounds}) => Math.max(...sounds));
-  const costs: number[][] = [];
-  const costsOf = (sound: Sound): number[] =>
-    (costs[sound] ??= frames.map(({sounds}, at) => tops[at] - sounds[sound]));
-  const blanks = costsOf(BLANK);
+  const costs = costsIn(frames);
+  const blanks = costs[BLANK];
   const found: Match[] = [];
 
   function search(reach: Reach, sounds: Sound[]): void {
-    const children = childrenOf(reach.branch);
-    const cost = Math.min(reach.on[frames.length], reach.after[frames.length]);
+    const onwards = promising(reach, costs, budget);
+    const cost = Math.min(reach.on[blanks.length], reach.after[blanks.length]);
     if (reach.branch.count > 0 && cost < budget) {
       found.push({sounds, count: reach.branch.count, cost});
       budget = Math.min(budget, cost + SLACK);
     }
-    const onwards = children
-      .map(child => extend(reach, child, costsOf(child.sound), blanks))
-      .sort((a, b) => a.least - b.least);
-    for (const next of onwards) {
-      if (next.least < budget) {
-        search(next, [...sounds, next.branch.sound]);
+    for (const {child, least} of onwards) {
+      if (least < budget) {
+        search(extend(reach, child, costs[child.sound], blanks), [
+          ...sounds,
+          child.sound,
+        ]);
       }
     }
   }
 
   const after = [0];
   blanks.forEach((blank, at) => after.push(after[at] + blank));
-  search(
-    {branch: lexicon(), on: after.map(() => Infinity), after, least: 0},
-    [],
-  );
+  search({branch: lexicon(), on: after.map(() => Infinity), after}, []);
   return found.filter(({cost}) => cost <= budget);
 }

@@ -61,6 +61,17 @@ it('turns every way, never listens in the background, and refuses plain HTTP', (
   expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
+it('has the one scene without which iOS 27 refuses to launch it', () => {
+  const manifest = info.UIApplicationSceneManifest;
+  const [scene] =
+    manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [, delegate] = scene.UISceneDelegateClassName.split('.');
+  expect(manifest.UIApplicationSupportsMultipleScenes).toBe(false);
+  expect(text('Masma/AppDelegate.swift')).toContain(
+    `class ${delegate}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
 it('declares shared audio and no tracking', () => {
   const privacy = plist.parse(text('Masma/PrivacyInfo.xcprivacy'));
   expect(privacy.NSPrivacyTracking).toBe(false);

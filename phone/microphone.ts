@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   AudioManager,
   AudioRecorder,
@@ -18,11 +19,21 @@ const UNPROCESSED: SessionOptions = {
   iosCategory: 'record',
   iosMode: 'measurement',
 };
-const WISHED_FORMAT = {
-  sampleRate: SAMPLE_RATE,
-  bufferLength: FRAME_SAMPLES,
-  channelCount: 1,
-};
+const ANDROID_RATE = 48000;
+const INPUTS_POLL_MS = 1000;
+
+/**
+ * On Android the library's resampler has only a first-order filter, which would fold the hiss
+ * of each sibilant into the sounds below it. There the app's own resampler does the job.
+ */
+function wishedFormat(): Parameters<AudioRecorder['onAudioReady']>[0] {
+  const sampleRate = Platform.OS === 'android' ? ANDROID_RATE : SAMPLE_RATE;
+  return {
+    sampleRate,
+    bufferLength: (FRAME_SAMPLES * sampleRate) / SAMPLE_RATE,
+    channelCount: 1,
+  };
+}
 
 /** The recorder returns its failures. */
 function throwIfFailed(
@@ -50,16 +61,44 @@ function watchInterruptions(onInterrupted: () => void): () => void {
   };
 }
 
+/**
+ * When a headset comes or goes, Android's recorder moves to the new input, keeps the old one's
+ * rate and channel count, and sends no event. Only a new recorder reads them afresh.
+ */
+function watchInputs(onChanged: () => void): () => void {
+  let known: string | undefined;
+
+  async function look(): Promise<void> {
+    const {availableInputs} = await AudioManager.getDevicesInfo();
+    const inputs = availableInputs
+      .map(({id}) => id)
+      .sort()
+      .join();
+    if (inputs !== (known ?? inputs)) {
+      onChanged();
+    }
+    known = inputs;
+  }
+
+  look();
+  const timer = setInterval(look, INPUTS_POLL_MS);
+  return () => clearInterval(timer);
+}
+
 async function record(
   session: AudioSession,
   listener: MicrophoneListener,
 ): Promise<OpenMicrophone> {
   const releaseSession = await session.claim(UNPROCESSED);
   const recorder = new AudioRecorder();
-  const stopWatching = watchInterruptions(() => listener.onLost());
+  const onLost = (): void => listener.onLost();
+  const watches = [watchInterruptions(onLost)];
+  if (Platform.OS === 'android') {
+    watches.push(watchInputs(onLost));
+  }
 
   async function close(): Promise<void> {
-    stopWatching();
+    watches.forEach(stop => stop());
     await recorder.stop();
     recorder.clearOnAudioReady();
     recorder.clearOnError();
@@ -67,9 +106,9 @@ async function record(
   }
 
   try {
-    recorder.onError(() => listener.onLost());
+    recorder.onError(onLost);
     throwIfFailed(
-      recorder.onAudioReady(WISHED_FORMAT, ({buffer}) =>
+      recorder.onAudioReady(wishedFormat(), ({buffer}) =>
         listener.onSamples(buffer.getChannelData(0), buffer.sampleRate),
       ),
     );

@@ -107,6 +107,34 @@ describe('the microphone', () => {
   });
 });
 
+describe('the microphone on Android', () => {
+  beforeEach(() => {
+    Platform.OS = 'android';
+    jest.useFakeTimers();
+  });
+  afterEach(() => jest.useRealTimers());
+
+  it('leaves the resampling to the app, a frame at a time', async () => {
+    const {microphone, listener} = setUp();
+    await (await microphone.open(listener)).close();
+    expect(audio.format).toMatchObject({sampleRate: 48000, bufferLength: 1920});
+  });
+
+  it('is lost once when a headset comes, and not after it is closed', async () => {
+    const {microphone, listener} = setUp();
+    const open = await microphone.open(listener);
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(listener.onLost).not.toHaveBeenCalled();
+
+    audio.inputs.push({id: '2', name: 'Headset'});
+    await jest.advanceTimersByTimeAsync(3000);
+    await open.close();
+    audio.inputs.pop();
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(listener.onLost).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe.each(['android', 'ios'] as const)('the player on %s', os => {
   beforeEach(() => {
     Platform.OS = os;
@@ -160,9 +188,10 @@ describe.each(['android', 'ios'] as const)('the player on %s', os => {
     const {player, microphone, listener} = setUp();
     const done = player.play('112001.opus', 0, 1);
     await settle();
-    await microphone.open(listener);
+    const open = await microphone.open(listener);
     player.stop();
     await done;
     expect(audio.session).toBe('record/measurement');
+    await open.close();
   });
 });

@@ -4,7 +4,8 @@ const atRest = () => ({
   /** What `permission` becomes once the user is asked. */
   answer: 'Granted',
   questions: 0,
-  inputs: [{name: 'Built-in'}],
+  inputs: [{id: '1', name: 'Built-in'}],
+  format: {},
   inCall: false,
   starts: true,
   session: null as string | null,
@@ -73,7 +74,10 @@ Object.assign(globalThis, {
       handlers.delete(id),
   },
   createAudioRecorder: () => ({
-    setOnAudioReady: () => ({status: 'success'}),
+    setOnAudioReady(format: object) {
+      audio.format = format;
+      return {status: 'success'};
+    },
     clearOnAudioReady() {},
     setOnError() {},
     clearOnError() {},

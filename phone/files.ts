@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {fromByteArray, toByteArray} from 'react-native-quick-base64';
 import type {Files} from '../src/ports/Files';
 
-const absolute = (path: string): string =>
+export const absolute = (path: string): string =>
   `${fs.DocumentDirectoryPath}/masma/${path}`;
 
 /** Android's manifest turns backups off. On iOS each folder has to say so itself. */
@@ -40,11 +40,6 @@ export function createFiles(): Files {
         ? await fs.readDir(absolute(folder))
         : [];
       return entries.filter(entry => entry.isFile()).map(entry => entry.name);
-    },
-
-    async move(from, to) {
-      await makeFolderFor(absolute(to));
-      await fs.moveFile(absolute(from), absolute(to));
     },
 
     async remove(path) {

@@ -6,7 +6,6 @@ import {fileAt, openFile, openFolder, openParent} from './privateFolder';
 
 /** What TypeScript's DOM library leaves out. */
 interface WorkerFile extends FileSystemFileHandle {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
   createSyncAccessHandle(): Promise<{
     getSize(): number;
     write(bytes: Uint8Array, options: {at: number}): number;
@@ -55,12 +54,6 @@ async function list(path: string): Promise<string[]> {
   return names;
 }
 
-async function move(from: string, to: string): Promise<void> {
-  await ((await openFile(from)) as WorkerFile).move(
-    ...(await openParent(to, true)),
-  );
-}
-
 async function remove(path: string): Promise<void> {
   const [folder, name] = await openParent(path);
   await folder.removeEntry(name);
@@ -85,7 +78,6 @@ const files: Files = {
   size: path =>
     inTurn(() => fileAt(path).then(file => file.size, ifMissing(null))),
   list: path => inTurn(() => list(path).catch(ifMissing([]))),
-  move: (from, to) => inTurn(() => move(from, to)),
   remove: path => inTurn(() => remove(path).catch(ifMissing(undefined))),
   sha256: path => inTurn(() => sha256(path)),
   locate: async path => path,

@@ -102,7 +102,7 @@ test("the browser's files keep the port's promises, over a restart", async ({
     const {files} = window.rehearsal.ports;
     return Promise.all(
       ['a', 'bc'].map(text =>
-        files.append('one/part', new TextEncoder().encode(text)),
+        files.append('one/whole', new TextEncoder().encode(text)),
       ),
     );
   });
@@ -110,11 +110,10 @@ test("the browser's files keep the port's promises, over a restart", async ({
 
   const seen = await page.evaluate(async () => {
     const {files} = window.rehearsal.ports;
-    await files.move('one/part', 'one/whole');
     await files.remove('none/missing');
     return {
       lists: [await files.list('one'), await files.list('none')],
-      sizes: [await files.size('one/whole'), await files.size('one/part')],
+      sizes: [await files.size('one/whole'), await files.size('one/none')],
       end: new TextDecoder().decode(await files.read('one/whole', 1, 10)),
       hash: await files.sha256('one/whole'),
     };

@@ -25,9 +25,8 @@ it('takes missing files and folders calmly, but fails to read one', async () => 
   await expect(files.read('none/file', 0, 1)).rejects.toThrow();
 });
 
-it('moves into a new folder, lists only files, and removes', async () => {
-  await files.append('b/part', bytes(1));
-  await files.move('b/part', 'b/ready/whole');
+it('makes nested folders, lists only files, and removes', async () => {
+  await files.append('b/ready/whole', bytes(1));
   expect(await files.list('b')).toEqual([]);
   expect(await files.list('b/ready')).toEqual(['whole']);
   await Promise.all([

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {Platform} from 'react-native';
 import {createBackend} from '../server/client';
 import type {Backend, Ports} from '../src/ports';
 import type {Files} from '../src/ports/Files';
@@ -6,6 +7,7 @@ import {createAudioSession} from './audioSession';
 import {createChargingWake} from './chargingWake';
 import {createDevice} from './device';
 import {createFiles} from './files';
+import {createPutFromDisk} from './formFromDisk';
 import {createKeepAlive} from './keepAlive';
 import {createMicrophone} from './microphone';
 import {createModels} from './models';
@@ -19,6 +21,9 @@ export interface PhoneOptions {
 }
 
 function connect(address: string, files: Files): Backend {
+  if (Platform.OS === 'ios') {
+    return createBackend({address, putForm: createPutFromDisk(files)});
+  }
   return createBackend({
     address,
     audioPart: async path => ({

@@ -1,4 +1,4 @@
-interface Call {
+export interface Call {
   method?: 'PUT' | 'DELETE';
   headers?: Record<string, string>;
   body?: FormData;
@@ -7,6 +7,11 @@ interface Call {
   expect: number[];
   /** The time allowed, with the reading of the answer. */
   seconds: number;
+  /** Takes the place of `fetch`. */
+  send?(
+    url: string,
+    init: RequestInit & {signal: AbortSignal},
+  ): Promise<Response>;
 }
 
 export type Caller = <T>(
@@ -20,6 +25,12 @@ const SECURE = /^https:\/\/[^\s/?#]+[^\s?#]*$/i;
 const LOCAL =
   /^http:\/\/(localhost|127\.0\.0\.1|\[::1\]|10\.0\.2\.2)(:\d+)?(\/[^\s?#]*)?$/i;
 
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new Error('The request was cancelled');
+  }
+}
+
 export function createCaller(address: string): Caller {
   const base = address.trim().replace(/\/+$/, '');
   if (!SECURE.test(base) && !LOCAL.test(base)) {
@@ -28,17 +39,19 @@ export function createCaller(address: string): Caller {
     );
   }
 
-  return async (path, {signal, expect, seconds, ...init}, read) => {
-    if (signal?.aborted) {
-      throw new Error('The request was cancelled');
-    }
+  return async (
+    path,
+    {signal, expect, seconds, send = fetch, ...init},
+    read,
+  ) => {
+    throwIfCancelled(signal);
     // React Native has neither AbortSignal.any nor AbortSignal.timeout.
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     const timer = setTimeout(abort, seconds * 1000);
     signal?.addEventListener('abort', abort);
     try {
-      const response = await fetch(base + path, {
+      const response = await send(base + path, {
         ...init,
         credentials: 'omit',
         signal: controller.signal,

@@ -2,16 +2,30 @@ import {z} from 'zod';
 import type {Backend} from '../../src/ports';
 import type {EngineSource} from '../../src/ports/EngineSource';
 import type {UploadClient} from '../../src/ports/UploadClient';
-import {type Caller, createCaller} from './caller';
+import {type Call, type Caller, createCaller} from './caller';
 
 /** A file as FormData takes it: React Native's opens the `uri` natively. */
 export type AudioPart = Blob | {uri: string; name: string; type: string};
 
-export interface BackendOptions {
-  address: string;
-  /** Refers to a recording, given its path in `Files`, without reading it. */
-  audioPart(path: string): Promise<AudioPart>;
+export interface Form {
+  fields: Record<string, string>;
+  /** In `Files`. The recording is the form's last part, named `audio`. */
+  audioPath: string;
 }
+
+export type PutForm = (
+  url: string,
+  form: Form,
+  signal: AbortSignal,
+) => Promise<Response>;
+
+/** Refers to a recording, given its path in `Files`, without reading it. */
+type FindAudio = (path: string) => Promise<AudioPart>;
+
+/** A platform whose `fetch` can't stream a file sends the form itself. */
+export type BackendOptions = {address: string} & (
+  {audioPart: FindAudio} | {putForm: PutForm}
+);
 
 const releaseSchema = z.object({
   version: z.string().min(1).max(64),
@@ -19,21 +33,39 @@ const releaseSchema = z.object({
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
 });
 
+async function toFormData(form: Form, audioPart: FindAudio): Promise<FormData> {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(form.fields)) {
+    body.append(name, value);
+  }
+  body.append('audio', (await audioPart(form.audioPath)) as Blob);
+  return body;
+}
+
 function createUploadClient(
   call: Caller,
-  {audioPart}: BackendOptions,
+  options: BackendOptions,
 ): UploadClient {
+  async function carry(form: Form): Promise<Pick<Call, 'body' | 'send'>> {
+    return 'putForm' in options
+      ? {send: (url, {signal}) => options.putForm(url, form, signal)}
+      : {body: await toFormData(form, options.audioPart)};
+  }
+
   return {
     async send(upload, signal) {
-      const body = new FormData();
-      body.append('installId', upload.installId);
-      body.append('recognisedText', upload.recognisedText);
-      body.append('passages', JSON.stringify(upload.passages));
-      body.append('phoneModel', upload.phoneModel);
-      body.append('audio', (await audioPart(upload.audioPath)) as Blob);
+      const form = await carry({
+        fields: {
+          installId: upload.installId,
+          recognisedText: upload.recognisedText,
+          passages: JSON.stringify(upload.passages),
+          phoneModel: upload.phoneModel,
+        },
+        audioPath: upload.audioPath,
+      });
       await call(
         `/uploads/${encodeURIComponent(upload.remoteKey)}`,
-        {method: 'PUT', body, signal, expect: [200, 201], seconds: 2 * 3600},
+        {method: 'PUT', ...form, signal, expect: [200, 201], seconds: 2 * 3600},
         expectNoBody,
       );
     },

@@ -47,7 +47,8 @@ export const ReactNativeFs = {
     fs
       .readdirSync(path, {withFileTypes: true})
       .map(entry => ({name: entry.name, type: entry.isFile() ? '0' : '1'})),
-  moveFile: async (from: string, to: string) => fs.renameSync(from, to),
+  uploadFiles: jest.fn(),
+  stopUpload: jest.fn(),
   unlink: async (path: string) => fs.unlinkSync(path),
   hash: async (path: string, algorithm: string) =>
     createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),

@@ -11,9 +11,9 @@ import {
 } from './runtime';
 
 /** The model hears one window at a time, as it did in training. */
-const WINDOW_FRAMES = framesIn(16);
+const WINDOW_FRAMES = framesIn(10);
 /** Frames this near a window's edge lack context, and are taken from its neighbour. */
-const MARGIN_FRAMES = framesIn(1.6);
+const MARGIN_FRAMES = framesIn(1);
 
 export function createChecker(runtime: Runtime): Checker {
   return {

@@ -11,8 +11,8 @@ import {
 } from './runtime';
 
 // Both follow from the network in training/listener.py.
-const LOOK_AHEAD_FRAMES = 5;
-const [STATE_ROWS, STATE_WIDTH] = [104, 192];
+const LOOK_AHEAD_FRAMES = 8;
+const [STATE_ROWS, STATE_WIDTH] = [117, 192];
 
 /** Longer input runs in pieces, so that the runtime's memory stays small. */
 const LONGEST_RUN = 50 * FRAME_SAMPLES;

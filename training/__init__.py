@@ -1,0 +1,1 @@
+"""Trains, checks and exports the two speech models."""

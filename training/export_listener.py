@@ -1,0 +1,135 @@
+"""Writes the listener as one streaming ONNX graph: samples and state in, frames and state out.
+
+A stream starts from a state of zeros, and its first `ahead` frames lie before the audio.
+"""
+
+from pathlib import Path
+from typing import Any
+
+import numpy as np
+from scipy.linalg import block_diag
+
+from . import features as f
+from .graph import END, Graph, Shapes
+from .listener import KERNEL, WIDTH, Block, Listener
+from .text import SOUND_COUNT
+
+_ECHO_SPAN = max(f.ECHO_HOPS)
+# The last samples, the running sums with their weight, the last spectra and two rows of features.
+_FEATURE_STATE = [f.HISTORY, f.NARROW + f.WIDE + 1, _ECHO_SPAN * f.BINS, 2 * f.FEATURES]
+_FEATURE_ROWS = sum(_FEATURE_STATE) // WIDTH + 1
+_SPARE = _FEATURE_ROWS * WIDTH - sum(_FEATURE_STATE)
+
+
+def state_rows(model: Listener) -> list[int]:
+    return [_FEATURE_ROWS, 1] + [KERNEL - 1] * len(model.blocks)
+
+
+def spectrum(g: Graph, padded: str, hops: str, taper: Any, size: int, bins: int) -> str:
+    """The powers in a window that starts at each of `hops`."""
+    halves = g.op("Add", g.op("Mul", hops, 2), np.arange(len(taper) * 2 // f.HOP))
+    windows = g.op("Gather", g.op("Reshape", padded, [-1, f.HOP // 2]), halves)
+    # The runtime works the waves out once, when it loads the graph. Stored, they'd take 0.7 MB.
+    turns = g.op("Mul", np.arange(len(taper))[:, None], np.tile(np.arange(bins), 2))
+    turns = g.op("Mod", g.op("Add", turns, np.repeat([0, size // 4], bins)), size)
+    waves = g.op("Sin", g.op("Mul", g.op("Cast", turns, to=1), 2 * np.pi / size))
+    parts = g.op("MatMul", g.op("Flatten", windows), g.op("Mul", waves, taper[:, None]))
+    return g.op("Add", *g.split(g.op("Mul", parts, parts), [bins, bins], 1))
+
+
+def _running_means(g: Graph, bands: str, hops: str, sums: str) -> tuple[str, str]:
+    """A cumulative sum stands in for the recursion. It overflows past two minutes in one call."""
+    fade = g.op("Exp", g.op("Mul", g.op("Cast", hops, to=1), np.log(f.DECAY)))
+    # One more band is always 1, so that its running sum is the weight of the others' sums.
+    amplitudes = g.op("Pad", g.op("Sqrt", bands), [0, 0, 0, 1], 1.0)
+    grown = g.op("CumSum", g.op("Div", amplitudes, fade), 0)
+    sums = g.op("Mul", g.op("Add", grown, g.op("Mul", sums, f.DECAY)), fade)
+    means = g.op("Div", *g.split(sums, [f.NARROW + f.WIDE, 1], 1))
+    floors = block_diag(*(np.eye(count) + 1e-4 / count for count in (f.NARROW, f.WIDE)))
+    return g.op("MatMul", g.op("Mul", means, means), floors), g.rows(sums, -1)
+
+
+def _fresh_bands(g: Graph, power: str, hops: str, earlier: str) -> tuple[str, str]:
+    joined = g.op("Concat", g.op("Reshape", earlier, [-1, f.BINS]), power, axis=0)
+    past = g.op("Gather", joined, g.op("Add", hops, _ECHO_SPAN - np.array(f.ECHO_HOPS)))
+    echo = g.op("Mul", g.op("ReduceSum", past, [1], keepdims=0), f.ECHO_SHARE)
+    fresh = g.op("Relu", g.op("Sub", power, echo))
+    return g.op("MatMul", fresh, f.WIDE_BANK), g.rows(joined, -_ECHO_SPAN)
+
+
+def _compressed(g: Graph, bands: str, means: str, fresh: str) -> str:
+    narrow, wide = g.split(g.op("Div", bands, means), [f.NARROW, f.WIDE], 1)
+    fresh = g.op("Div", fresh, g.op("Slice", means, [f.NARROW], [END], [1]))
+    ratios = g.op("Concat", narrow, wide, g.op("Add", fresh, g.op("Mul", wide, 0.02)), axis=1)
+    shape = g.op("Div", wide, g.op("ReduceMean", wide, axes=[1]))
+    roots = g.op("Sqrt", g.op("Concat", shape, g.op("Sqrt", fresh), axis=1))
+    both = g.op("Concat", g.op("Log", g.op("Add", ratios, 1e-3)), roots, axis=1)
+    counts = [f.NARROW + 2 * f.WIDE, f.WIDE, f.WIDE]
+    scaled = g.op("Mul", both, np.repeat([0.4, 2, 2.5], counts))
+    return g.op("Add", scaled, np.repeat([0.5, -1.7, -1.5], counts))
+
+
+def _features(g: Graph, samples: str, state: str) -> tuple[str, str, str]:
+    """The new features, the same after the two rows before them, and the next state."""
+    history, sums, earlier, last, spare = g.split(
+        g.op("Reshape", state, [-1]), [*_FEATURE_STATE, _SPARE]
+    )
+    padded = g.op("Concat", history, samples, axis=0)
+    hops = g.count(g.op("Reshape", samples, [-1, f.HOP]))
+    power = spectrum(g, padded, hops, f.WINDOW, f.FFT, f.BINS)
+    bands = g.op("Gemm", power, np.hstack([f.NARROW_BANK, f.WIDE_BANK]), [1e-9])
+    means, sums = _running_means(g, bands, hops, sums)
+    fresh, earlier = _fresh_bands(g, power, hops, earlier)
+    new = _compressed(g, bands, means, fresh)
+
+    joined = g.op("Concat", g.op("Reshape", last, [2, f.FEATURES]), new, axis=0)
+    kept = [g.op("Reshape", x, [-1]) for x in (sums, earlier, g.rows(joined, -2))]
+    state = g.op("Concat", g.rows(padded, -f.HISTORY), *kept, spare, axis=0)
+    return new, joined, g.op("Reshape", state, [_FEATURE_ROWS, WIDTH])
+
+
+def _stacked(g: Graph, new: str, joined: str, count: int) -> str:
+    return g.op("Flatten", g.op("Gather", joined, g.op("Add", g.count(new, 2), np.arange(count))))
+
+
+def block_change(g: Graph, block: Block, joined: str, taps: str) -> str:
+    """What a block adds. On a few frames, gathering them beats a grouped convolution."""
+    weighed = g.op("Mul", g.op("Gather", joined, taps), block.time.weight[:, 0, 0].T)
+    mixed = g.op("Add", g.op("ReduceSum", weighed, [1], keepdims=0), block.time.bias)
+    return g.linear(g.op("Relu", g.linear(g.norm(mixed, block.norm), block.up)), block.down)
+
+
+def encode(g: Graph, model: Listener, samples: str, state: Any) -> tuple[str, str, list[str]]:
+    """As `Listener.encode`, and the parts of the next state."""
+    feature_state, last, *caches = g.split(state, state_rows(model))
+    bands, joined, feature_state = _features(g, samples, feature_state)
+    x = g.op("Relu", g.linear(_stacked(g, bands, joined, 4), model.first))
+    joined = g.op("Concat", last, x, axis=0)
+    kept = [feature_state, g.rows(x, -1)]
+    x = g.linear(_stacked(g, x, joined, 3), model.second)
+    taps = g.op("Add", g.count(x), np.arange(KERNEL))
+    layers = [x]
+    for block, cache in zip(model.blocks, caches, strict=True):
+        assert isinstance(block, Block)
+        joined = g.op("Concat", cache, x, axis=0)
+        kept.append(g.rows(joined, 1 - KERNEL))
+        delayed = g.rows(joined, KERNEL - 1 - block.ahead, -block.ahead) if block.ahead else x
+        x = g.op("Add", delayed, block_change(g, block, joined, taps))
+        layers.append(x)
+    return g.norm(x, model.norm), layers[model.middle], kept
+
+
+def frames(g: Graph, logits: str) -> Shapes:
+    """The output of both models: each sound's log-probability, then the probability of voice."""
+    sounds, voice = g.split(logits, [SOUND_COUNT, 1], 1)
+    g.op("Concat", g.op("LogSoftmax", sounds), g.op("Sigmoid", voice), axis=1, name="frames")
+    return {"frames": ["frames", SOUND_COUNT + 1]}
+
+
+def export_listener(model: Listener, path: Path, quantise: bool = True) -> None:
+    g = Graph()
+    x, _, kept = encode(g, model, "samples", "state")
+    outputs = frames(g, g.linear(x, model.out, exact=True))
+    g.op("Concat", *kept, axis=0, name="next")
+    state: list[int | str] = [sum(state_rows(model)), WIDTH]
+    g.save(path, {"samples": ["samples"], "state": state}, outputs | {"next": state}, quantise)

@@ -1,0 +1,78 @@
+"""The live model: a streaming convolutional network that names a sound every 40 ms."""
+
+import numpy as np
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+
+from .audio import Floats
+from .features import FEATURES, FRAME, features
+from .saveable import Saveable
+from .text import SOUND_COUNT
+
+KERNEL = 11
+WIDTH = 192
+AHEAD = 8
+
+
+class Block(nn.Module):
+    """Mixes each channel over time, then the channels. Its output runs `ahead` frames late."""
+
+    def __init__(self, width: int, ahead: int) -> None:
+        super().__init__()
+        self.ahead = ahead
+        self.time = nn.Conv2d(width, width, (1, KERNEL), groups=width)
+        self.norm = nn.LayerNorm(width)
+        self.up = nn.Linear(width, 3 * width)
+        self.down = nn.Linear(3 * width, width)
+        nn.init.zeros_(self.down.weight)
+        nn.init.zeros_(self.down.bias)
+
+    def forward(self, x: Tensor) -> Tensor:
+        padded = functional.pad(x, (0, 0, KERNEL - 1, 0))
+        # As a channels-last picture one row high, the convolution needs no copy.
+        mixed = self.time(padded[:, None].permute(0, 3, 1, 2)).permute(0, 2, 3, 1).squeeze(1)
+        change: Tensor = self.down(self.up(self.norm(mixed).flatten(0, 1)).relu_())
+        delayed = padded[:, KERNEL - 1 - self.ahead : -self.ahead] if self.ahead else x
+        return delayed + change.view_as(x)
+
+
+def _stacked(x: Tensor, count: int) -> Tensor:
+    """Halves the rate: each new row holds the last `count` rows."""
+    padded = functional.pad(x, (0, 0, count - 2, 0))
+    return padded.unfold(1, count, 2).transpose(2, 3).flatten(2)
+
+
+class Listener(Saveable):
+    def __init__(self, depth: int = 10, ahead: int = AHEAD) -> None:
+        super().__init__(depth=depth, ahead=ahead)
+        self.ahead, self.middle = ahead, 2 * depth // 3
+        self.first = nn.Linear(4 * FEATURES, WIDTH)
+        self.second = nn.Linear(3 * WIDTH, WIDTH)
+        self.blocks = nn.ModuleList(Block(WIDTH, int(i < ahead)) for i in range(depth))
+        self.norm = nn.LayerNorm(WIDTH)
+        self.out = nn.Linear(WIDTH, SOUND_COUNT + 1)
+        self.sounding = nn.Sequential(nn.LayerNorm(WIDTH), nn.Linear(WIDTH, SOUND_COUNT))
+
+    def encode(self, bands: Tensor) -> tuple[Tensor, Tensor]:
+        """What the last block holds, and the one two thirds of the way up."""
+        x = self.second(_stacked(self.first(_stacked(bands, 4)).relu(), 3))
+        layers = [functional.pad(x, (0, 0, 0, self.ahead))]
+        for block in self.blocks:
+            layers.append(block(layers[-1]))
+        top, middle = layers[-1], layers[self.middle]
+        return self.norm(top[:, self.ahead :]), middle[:, min(self.ahead, self.middle) :][
+            :, : x.shape[1]
+        ]
+
+    def forward(self, bands: Tensor) -> tuple[Tensor, Tensor]:
+        """Logits of each sound's mark, then of voice; and, for training, of what is sounding."""
+        top, middle = self.encode(bands)
+        return self.out(top), self.sounding(middle)
+
+    @torch.no_grad()
+    def hear(self, samples: Floats) -> Floats:
+        """A whole recording's log-probabilities, with a little silence after it."""
+        padded = np.pad(samples, (0, 10 * FRAME - len(samples) % FRAME))
+        bands = torch.from_numpy(features(padded))[None].to(self.out.weight.device)
+        return self.forward(bands)[0][0, :, :SOUND_COUNT].log_softmax(-1).cpu().numpy()

@@ -52,7 +52,8 @@ export function createFormats(t: TFunction, language: Language): Formats {
   const fullDate = dateFormat({day: 'numeric', month: 'long', year: 'numeric'});
 
   function surah(number: number): string {
-    return getSurah(number)[language === 'ar' ? 'nameAr' : 'nameEn'];
+    const {nameAr, nameEn} = getSurah(number);
+    return language === 'ar' ? nameAr : nameEn.replace(/'/g, '’');
   }
 
   function day(time: Time, now: Time = Date.now()): string {

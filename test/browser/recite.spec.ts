@@ -172,9 +172,9 @@ test('"How it is read" plays the word or its ayah, and never into the microphone
   await app.press('Go over your mistakes');
   await app.press('How it is read');
   await app.press('Stop');
-  await app.press('The ayah');
+  await app.press('Whole ayah');
   await app.press('Say it again slowly');
-  await expect(page.getByRole('button', {name: 'The ayah'})).toBeDisabled();
+  await expect(page.getByRole('button', {name: 'Whole ayah'})).toBeDisabled();
   expect(await calls.jsonValue()).toEqual([
     ['112002.opus', 1, 2.4],
     ['112002.opus', 0.2, 2.4],

@@ -101,7 +101,7 @@ test.describe('on a small phone set to Arabic', () => {
     }
 
     await app.open({consent: 'unasked'});
-    await check('هل تساعده ليسمع أفضل؟');
+    await check('هل تساعدنا على تحسين مَسمَع؟');
     await app.press('English');
     await app.press('Privacy policy');
     await check('Stopping and deleting');

@@ -63,7 +63,7 @@ test('a prayer is sent with consent, and can be taken back', async ({
   await app.press(/Delete my sent recordings/);
   await app.press('Delete');
   await expect(page.getByRole('alert')).toContainText(
-    "Your recordings weren't deleted",
+    'Your recordings weren’t deleted',
   );
   expect(await app.accessibilityFaults()).toEqual([]);
 
@@ -153,14 +153,14 @@ test('agreeing in Settings says what is sent, and a withdrawal covers the child'
   page,
 }) => {
   const share = page.getByRole('switch', {name: 'Share my recordings'});
-  const child = page.getByRole('switch', {name: "Share my child's sessions"});
+  const child = page.getByRole('switch', {name: 'Share my child’s sessions'});
   await app.open();
   await app.press('Settings');
   await expect(child).toBeDisabled();
   await share.click();
-  await expect(page.getByText("holds other people's voices")).toBeVisible();
+  await expect(page.getByText('holds other people’s voices')).toBeVisible();
   await app.press('I agree');
-  await expect(share).toContainText("This one wasn't");
+  await expect(share).toContainText('This one wasn’t');
   await child.click();
   await expect(child).toBeChecked();
   await share.click();
@@ -173,6 +173,6 @@ test("without a backend, Settings says that sharing and the engine aren't set up
 }) => {
   await app.open({backend: 'none', network: 'wifi'});
   await app.press('Settings');
-  await expect(page.getByText("Sharing isn't set up")).toBeVisible();
-  await expect(page.getByText("The engine isn't set up")).toBeVisible();
+  await expect(page.getByText('Sharing isn’t set up')).toBeVisible();
+  await expect(page.getByText('The engine isn’t set up')).toBeVisible();
 });

@@ -21,12 +21,12 @@ test('names places in each language, with its own digits', () => {
 });
 
 test.each([
-  [1, '1 second', 'ثانية'],
-  [59.6, '1 minute', 'دقيقة'],
+  [1, '1 second', 'ثانية واحدة'],
+  [59.6, '1 minute', 'دقيقة واحدة'],
   [120, '2 minutes', 'دقيقتان'],
   [300, '5 minutes', '٥ دقائق'],
   [1560, '26 minutes', '٢٦ دقيقة'],
-  [3590, '1 hour', 'ساعة'],
+  [3590, '1 hour', 'ساعة واحدة'],
   [7500, '2 hours 5 minutes', 'ساعتان و٥ دقائق'],
 ])('%d seconds is "%s"', (seconds, english, arabic) => {
   expect([en.duration(seconds), ar.duration(seconds)]).toEqual([

@@ -7,7 +7,7 @@ export default {
   hiddenWords_few: '{{count}} كلمات مخفية',
   hiddenWords_many: '{{count}} كلمة مخفية',
   hiddenWords_other: '{{count}} كلمة مخفية',
-  marks: {red: 'خطأ', amber: 'بعد تلميح', grey: 'غير واضحة'},
+  marks: {red: 'خطأ', amber: 'بتلقين', grey: 'غير واضحة'},
   nextPage: 'الصفحة التالية',
   previousPage: 'الصفحة السابقة',
   meanings: {title: 'ترجمة المعاني', credit: 'صحيح إنترناشونال'},

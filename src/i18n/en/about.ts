@@ -2,7 +2,7 @@ export default {
   title: 'About Masma',
   version: 'Version {{version}}',
   summary:
-    'Masma follows the imam on the mushaf page and tests your memorisation, offline. It reads Hafs, in the Madinah layout.',
+    'Masma follows the imam on the mushaf page and tests your memorisation, offline. It uses the Hafs reading and the Madinah layout.',
   licence: {
     title: 'Licence',
     body: 'Masma and its models are free. You may share and adapt them, with credit, for any purpose that is not commercial, under the same licence. What is credited below keeps its own terms.',

@@ -14,7 +14,7 @@ export default {
       detail: 'It finds the imam’s place from his first words.',
     },
     follow: {
-      title: 'Leave it alone',
+      title: 'Pray as usual',
       detail:
         'Words turn green and pages turn by themselves. It never makes a sound.',
     },
@@ -34,11 +34,11 @@ export default {
     completions_one: 'Completed once',
     completions_other: 'Completed {{count}} times',
     setPosition: 'Set the position',
-    setPositionHelp: 'Choose the ayah that the imam will begin with next.',
+    setPositionHelp: 'Choose the ayah where the imam will begin.',
     ayah: 'Ayah',
     resumesAt: 'The khatma resumes at',
     stayedAt: 'The khatma stayed at',
-    beginsAgainAt: 'The next begins at',
+    beginsAgainAt: 'The next one begins at',
     completed: 'The khatma is complete. May Allah accept it.',
     jumped:
       'The imam began at {{began}}, not at {{expected}}. The khatma has followed him.',
@@ -59,9 +59,8 @@ export default {
     wentOn: 'He went on at ayah {{ayah}}',
     wentTo: 'He went to {{ayah}}',
     passedOver: 'Passed over {{passage}}',
-    shared: 'His words fit several places',
-    sharedHelp:
-      'These words stand in several places. His next ones will settle which.',
+    shared: 'Finding his place',
+    sharedHelp: 'A few more words will settle his place.',
     starting: 'Getting ready to listen',
     waiting: 'Listening for the imam',
     waitingHelp: 'His page opens by itself after a few words.',

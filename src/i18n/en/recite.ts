@@ -20,7 +20,7 @@ export default {
     block: 'Stop until corrected',
     blockHelp: 'Waits at each mistake.',
     child: 'A child is reciting',
-    childHelp: 'Never sent unless a parent agrees.',
+    childHelp: 'The recording is never sent unless a parent agrees.',
   },
   live: {
     hint: 'Hint',
@@ -44,7 +44,7 @@ export default {
     onCharger:
       'A long recitation is checked while the phone charges. A silent notification will tell you when it’s done.',
     checked: 'Checked twice',
-    checkedHelp: 'Tap any word to see why it has its colour.',
+    checkedHelp: 'Tap any word to see how it was judged.',
     final: 'Final',
     reached: 'You reached {{ayah}}',
     reachedHelp: '{{judged}} of {{total}} words. The rest isn’t scored.',
@@ -57,7 +57,7 @@ export default {
     putRightHelp: 'Counted as correct, and kept for review.',
     notes_one: '{{count}} tajweed note',
     notes_other: '{{count}} tajweed notes',
-    notesHelp: 'Trial. Notes never change the score.',
+    notesHelp: 'Trial notes never change the score.',
     everyWord: 'Word by word',
     everyWordHelp: 'The reason for each word’s colour.',
     again: 'Recite again',
@@ -65,7 +65,7 @@ export default {
   noScore: {
     title: 'No score',
     nothingRecited:
-      'It ended before a word was heard. Hold the phone near you, and begin at the first ayah that you chose.',
+      'It ended before a word was heard. Hold the phone near you, and begin at the first ayah you chose.',
     otherPassage:
       'You seem to have recited {{ayah}}.\nThe test was on {{passage}}.',
     unclear:
@@ -98,7 +98,7 @@ export default {
   },
   reading: {
     word: 'How it is read',
-    ayah: 'The ayah',
+    ayah: 'Whole ayah',
     stop: 'Stop',
     missing: 'This copy of Masma has no recording of this ayah.',
     failed: 'The recording wouldn’t play. Try again.',

@@ -1,5 +1,5 @@
 export default {
-  subtitle: 'Your prayers and recitations, kept on this phone.',
+  subtitle: 'Your prayers and recitations,\nkept on this phone.',
   empty: 'Nothing yet: follow a prayer or recite.',
   none: {prayer: 'No prayers yet.', recitation: 'No recitations yet.'},
   begin: {prayer: 'Follow a prayer', recitation: 'Recite from memory'},
@@ -33,9 +33,9 @@ export default {
     recitationHelp:
       'Its certificate, mistakes and audio leave this phone for good.',
   },
-  unopenable: 'This record can’t be opened',
+  unopenable: 'This session can’t be opened',
   unopenableHelp:
-    'It is damaged, or a newer Masma wrote it. It has been kept, and your other records aren’t affected.',
+    'It is damaged, or comes from a newer version of Masma. It has been kept, and your other sessions aren’t affected.',
   storage: {
     unsaved: 'Not saved yet',
     unsavedHelp:
@@ -45,6 +45,6 @@ export default {
     unreadableHelp:
       'Nothing has been removed, and everything else opens as usual.',
     newerHelp:
-      'A newer Masma has saved here. Nothing has been removed: update the app to open everything.',
+      'Some data comes from a newer version of Masma. Nothing has been removed: update the app to open everything.',
   },
 };

@@ -6,7 +6,7 @@ export default {
     sent: 'If you agree, recordings may be sent with their recognised text, ayahs, your phone’s model and a random ID, only to test and train Masma’s model.',
     voices: 'A prayer’s recording holds other people’s voices.',
     control:
-      'About 1 phone in 20 sends, over Wi-Fi. You can stop and delete in Settings.',
+      'About 1 phone in 20 is picked to send, over Wi-Fi. You can stop and delete in Settings.',
     parent: 'I am a parent, and my child’s sessions may be sent too',
     agree: 'I agree',
     decline: 'No, thanks',

@@ -1,7 +1,7 @@
 export default {
   title: 'Sharing recordings',
   notSetUp: {
-    title: "Sharing isn't set up",
+    title: 'Sharing isn’t set up',
     detail: 'This copy of Masma has no server, so nothing leaves your phone.',
   },
   share: {
@@ -9,14 +9,14 @@ export default {
     off: 'All audio stays on this phone.',
     sampled: 'This phone was picked to send. It does so over Wi-Fi.',
     notSampled:
-      "One phone in twenty is picked to send. This one wasn't, so nothing leaves it.",
+      'About 1 phone in 20 is picked to send. This one wasn’t, so nothing leaves it.',
     confirmTitle: 'Share your recordings?',
     confirmMessage:
-      "From now on your recordings may be sent, with the recognised text, the surah and ayahs, your phone's model and a random install ID. They are used only to test and train Masma's own model. A prayer's recording holds other people's voices too.",
+      'From now on your recordings may be sent, with the recognised text, the surah and ayahs, your phone’s model and a random install ID. They are used only to test and train Masma’s own model. A prayer’s recording holds other people’s voices too.',
     confirm: 'I agree',
   },
   child: {
-    title: "Share my child's sessions",
+    title: 'Share my child’s sessions',
     detail: 'Only a parent or guardian may turn this on.',
   },
   deletion: {
@@ -26,11 +26,11 @@ export default {
     waiting: '{{value}} waiting',
     deleting: 'Deleting…',
     deleted: 'Deleted. The server holds nothing from this phone.',
-    failedTitle: "Your recordings weren't deleted",
+    failedTitle: 'Your recordings weren’t deleted',
     failedMessage: 'Check your connection and try again.',
     confirmTitle: 'Delete your sent recordings?',
     confirmMessage:
-      'Everything this phone has sent is removed from the server, and what is waiting is cancelled. My record stays as it is.',
+      'Everything this phone has sent is removed from the server, and what is waiting is cancelled. Your sessions stay on this phone.',
   },
   engine: {
     title: 'Checking engine',
@@ -38,12 +38,12 @@ export default {
     share: '{{done}} of {{total}}',
     version: 'version {{version}}',
     absent: {
-      title: "The engine isn't set up",
+      title: 'The engine isn’t set up',
       detail:
         'This copy of Masma has no server to fetch it from. Certificates use the first check.',
     },
     memory: {
-      title: 'Not for this phone',
+      title: 'Not available on this phone',
       detail:
         'The engine needs 4 GB of memory. You still get certificates, from the first check.',
     },

@@ -14,7 +14,7 @@ test('10. With 3 GB of memory the engine is ineligible, and certificates are sti
     seed: chosen('112:1-4'),
   });
   await app.press('Settings');
-  await expect(page.getByText('Not for this phone')).toBeVisible();
+  await expect(page.getByText('Not available on this phone')).toBeVisible();
   await expect(page.getByText('The engine needs 4 GB of memory')).toBeVisible();
 
   await app.press('Back');

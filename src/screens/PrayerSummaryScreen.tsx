@@ -6,14 +6,14 @@ import {
   Button,
   Disclaimer,
   EmptyState,
-  FailedState,
   HeroScreen,
-  LoadingState,
+  useIsShort,
 } from '../components/common';
 import {KhatmaUpdateCard} from '../components/Khatma/KhatmaUpdateCard';
 import {PrayerFigures} from '../components/Prayer/PrayerFigures';
 import {RakahRow} from '../components/Prayer/RakahRow';
 import {UnsavedBanner} from '../components/Record/StorageBanner';
+import {Unopened} from '../components/Review/Unopened';
 import {useSession} from '../hooks/useSession';
 import {useFormat} from '../i18n';
 import {pageOfAyah, type AyahId} from '../model/quran';
@@ -24,20 +24,14 @@ export function PrayerSummaryScreen({
   navigation,
   route,
 }: StackScreenProps<'PrayerSummary'>): ReactElement {
-  const {t} = useTranslation(['prayer', 'record', 'common']);
+  const {t} = useTranslation(['prayer', 'common']);
   const format = useFormat();
+  const short = useIsShort();
   const session = useSession('prayer', route.params.id);
   if (!session) {
     return (
       <HeroScreen back title={t('summary.title')}>
-        {session === null ? (
-          <FailedState
-            title={t('record:unopenable')}
-            message={t('record:unopenableHelp')}
-          />
-        ) : (
-          <LoadingState />
-        )}
+        <Unopened session={session} />
       </HeroScreen>
     );
   }
@@ -72,6 +66,13 @@ export function PrayerSummaryScreen({
         ) : (
           heard && <PrayerFigures rakahs={rakahs} />
         )
+      }
+      footer={
+        <Button
+          compact={short}
+          label={t('common:done')}
+          onPress={() => navigation.goBack()}
+        />
       }>
       <UnsavedBanner />
       {recovered && (
@@ -98,7 +99,6 @@ export function PrayerSummaryScreen({
         />
       )}
       {heard && <Disclaimer />}
-      <Button label={t('common:done')} onPress={() => navigation.goBack()} />
     </HeroScreen>
   );
 }

@@ -26,6 +26,9 @@ function Appearance(): ReactElement {
   return (
     <Section title={t('appearance')}>
       <Card>
+        <AppText variant="label" ink="muted">
+          {t('theme.title')}
+        </AppText>
         <ThemeChoice
           value={chosen.theme}
           onChange={theme => settings.change({theme})}

@@ -34,6 +34,8 @@ export interface Theme {
     /** Words that are only context. */
     faded: string;
     ornament: string;
+    /** The ayahs' numbers and the signs: the ornament's gold, deep enough to read. */
+    marker: string;
     ornamentWash: string;
     /** The field of the two opening pages' illumination, and the lines on it. */
     lapis: string;
@@ -82,8 +84,9 @@ const light: Theme = {
   page: {
     paper: '#FFFFFF',
     ink: '#1C1B18',
-    faded: '#A3A39E',
+    faded: '#92928D',
     ornament: '#9A7B2E',
+    marker: '#7D5D10',
     ornamentWash: '#F6F1E3',
     lapis: '#1F3860',
     gilt: '#DCC382',
@@ -121,7 +124,7 @@ const paper: Theme = {
   page: {
     ...light.page,
     paper: '#FBF6E9',
-    faded: '#ABA492',
+    faded: '#938C79',
     ornamentWash: '#F1E8CF',
     wash: '#DFF0D0',
   },
@@ -162,6 +165,7 @@ const dark: Theme = {
     ink: '#E9E6DC',
     faded: '#5C677A',
     ornament: '#C9AE6B',
+    marker: '#DCC382',
     ornamentWash: '#1F252E',
     lapis: '#16284A',
     gilt: '#A8914F',

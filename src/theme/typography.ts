@@ -19,14 +19,14 @@ const SCALE = {
 export type TextVariant = keyof typeof SCALE;
 type Typography = Record<TextVariant, TextStyle>;
 
-function setIn(family: string, leading: number): Typography {
+function setIn(family: string, leastLineEms = 0): Typography {
   const variants = Object.entries(SCALE).map(
     ([variant, [weight, fontSize, lineHeight]]) => [
       variant,
       {
         fontFamily: `${family}-${weight}`,
         fontSize,
-        lineHeight: Math.round(lineHeight * leading),
+        lineHeight: Math.max(lineHeight, Math.round(fontSize * leastLineEms)),
       },
     ],
   );
@@ -34,7 +34,7 @@ function setIn(family: string, leading: number): Typography {
 }
 
 export const typography: Record<Language, Typography> = {
-  en: setIn('Sora', 1),
-  // Arabic letters reach higher and lower, and phones clip them at the line's edge.
-  ar: setIn('ReadexPro', 1.15),
+  en: setIn('Sora'),
+  // Phones clip a text at its box, and a shorter line would cut the tails of ع, م and ي.
+  ar: setIn('ReadexPro', 1.75),
 };

@@ -13,6 +13,7 @@ test('a surah is found by name or by scrolling, and an ayah is typed in any digi
   await surah(/Al-Baqarah/).click();
   await page.getByRole('searchbox').fill('115');
   await expect(dialog).toContainText('No match');
+  expect(await app.accessibilityFaults()).toEqual([]);
   await page.getByRole('searchbox').fill('yaseen');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('searchbox')).toBeHidden();

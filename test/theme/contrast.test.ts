@@ -74,6 +74,16 @@ describe.each(Object.values(THEMES))(
       ).toEqual([]);
     });
 
+    test("an ayah's number reads, in a marked ayah too", () => {
+      expect(
+        pairsUnder(TEXT, [page.marker], [page.paper, page.ornamentWash]),
+      ).toEqual([]);
+    });
+
+    test('words that are only context can still be made out', () => {
+      expect(pairsUnder(CONTROLS, [page.faded], [page.paper])).toEqual([]);
+    });
+
     test('the edges of controls and the rings can be seen', () => {
       expect(
         pairsUnder(

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {useFormat} from '../../i18n';
+import {useFormat, useLanguage} from '../../i18n';
 import type {WordStatus} from '../../model/memorisation/result';
 import type {Counts} from '../../model/memorisation/score';
 import type {RecitationSession} from '../../model/memorisation/session';
@@ -68,11 +68,13 @@ function Count({
   const format = useFormat();
   const {tone, icon} = STATUS_LOOKS[status];
   const ink = count > 0 ? tone : 'muted';
+  // The Arabic zero is a dot, which is lost at the smaller size.
+  const variant = useLanguage() === 'ar' ? 'heading' : 'strong';
   return (
     <View accessible testID={`count:${status}`} style={styles.count}>
       <View style={styles.figure}>
         <Icon name={icon} ink={ink} size={18} />
-        <AppText variant="strong" ink={ink} maxFontSizeMultiplier={1.4}>
+        <AppText variant={variant} ink={ink} maxFontSizeMultiplier={1.4}>
           {format.number(count)}
         </AppText>
       </View>
@@ -95,8 +97,10 @@ const useStyles = themedStyles(({colors}) => ({
   share: {flex: 1},
   count: {
     flex: 1,
+    minHeight: 56,
     alignItems: 'center',
-    paddingVertical: spacing.sm,
+    justifyContent: 'center',
+    paddingVertical: 2,
     borderRadius: radii.row,
     backgroundColor: colors.surface,
   },

@@ -47,11 +47,13 @@ export function ConsentForm(): ReactElement {
       />
       <View style={styles.answers}>
         <Button
+          compact={short}
           label={t('consent.agree')}
           onPress={() => consent.decide({agreed: true, childAgreed})}
           style={styles.answer}
         />
         <Button
+          compact={short}
           label={t('consent.decline')}
           onPress={() => consent.decide({agreed: false, childAgreed: false})}
           style={[styles.answer, styles.decline]}

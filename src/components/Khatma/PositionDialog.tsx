@@ -4,7 +4,13 @@ import {useServices} from '../../contexts';
 import {useFormat} from '../../i18n';
 import {ayahId, ayahWords, getSurah, isAyah} from '../../model/quran';
 import type {Khatma} from '../../model/records/khatma';
-import {Dialog, NumberField, Row, SurahPicker} from '../common';
+import {
+  DialogContent,
+  NumberField,
+  Overlay,
+  Row,
+  SurahPickerContent,
+} from '../common';
 import {QuranText} from '../MushafPage';
 
 /** Enough of an ayah's opening to know it by. */
@@ -27,16 +33,17 @@ export function PositionDialog({
   const [picking, setPicking] = useState(false);
   const {surah, ayah} = place;
   const valid = isAyah(surah, ayah);
+  const title = t(`khatma.names.${khatma.kind}`);
+  const stopPicking = (): void => setPicking(false);
 
   function save(): void {
     khatmas.setPosition(khatma.kind, place);
     onClose();
   }
 
-  return (
-    <Dialog
-      visible
-      title={t(`khatma.names.${khatma.kind}`)}
+  const form = (
+    <DialogContent
+      title={title}
       message={t('khatma.setPositionHelp')}
       action={{label: t('common:save'), disabled: !valid, onPress: save}}
       onClose={onClose}>
@@ -58,14 +65,25 @@ export function PositionDialog({
           ? ayahWords(ayahId(surah, ayah)).slice(0, OPENING_WORDS).join(' ')
           : ' '}
       </QuranText>
-      <SurahPicker
-        visible={picking}
-        value={surah}
-        onChange={number =>
-          number !== surah && setPlace({surah: number, ayah: 1})
-        }
-        onClose={() => setPicking(false)}
-      />
-    </Dialog>
+    </DialogContent>
+  );
+  const surahs = (
+    <SurahPickerContent
+      value={surah}
+      onChange={number =>
+        number !== surah && setPlace({surah: number, ayah: 1})
+      }
+      onClose={stopPicking}
+    />
+  );
+  // The list takes the form's place: one modal over another confuses screen readers.
+  return (
+    <Overlay
+      visible
+      tall={picking}
+      label={title}
+      onClose={picking ? stopPicking : onClose}>
+      {picking ? surahs : form}
+    </Overlay>
   );
 }

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  shortBar: {minHeight: 48},
+  shortBar: {minHeight: 52},
   words: {flex: 1},
   wordsInLine: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.md},
   line: {flexShrink: 1},

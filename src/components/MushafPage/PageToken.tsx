@@ -1,5 +1,5 @@
 import {useCallback, useSyncExternalStore, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import type {PlacedToken} from '../../model/quran/layout';
 import type {Marks, WordMark} from '../../stores/marks';
@@ -54,7 +54,7 @@ export function PageToken({
         : 'plain',
   );
   const color =
-    kind !== 'word' && mark === 'plain' ? page.ornament : page[INKS[mark]];
+    kind !== 'word' && mark === 'plain' ? page.marker : page[INKS[mark]];
   const left = margin + token.left * em;
   const width = token.width * em;
   const testID = `${kind}:${word}:${mark}`;
@@ -64,7 +64,8 @@ export function PageToken({
       left,
       width,
       top: y + BLANK_DROP * em,
-      height: BLANK_THICKNESS * em,
+      // In whole pixels, or the lines would come out thick and thin by turns.
+      height: PixelRatio.roundToNearestPixel(BLANK_THICKNESS * em),
       backgroundColor: color,
     };
     return <View testID={testID} style={[styles.blank, blank]} />;

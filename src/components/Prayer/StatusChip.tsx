@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
 import type {PrayerStatus} from '../../model/prayer/events';
 import {radii, spacing, useTheme, type Tone} from '../../theme';
-import {AppText, Icon, type IconName} from '../common';
+import {AppText, Icon, useIsShort, type IconName} from '../common';
 
 const LOOKS: Record<PrayerStatus | 'off', [Tone, IconName]> = {
   searching: ['warn', 'magnify'],
@@ -23,6 +23,7 @@ export function StatusChip({status}: {status: PrayerStatus}): ReactElement {
     useServices().listening.store,
     state => state.problem !== null,
   );
+  const height = useIsShort() ? 36 : 40;
   const shown = deaf ? 'off' : status;
   const [tone, icon] = LOOKS[shown];
   const [backgroundColor, color] =
@@ -30,7 +31,10 @@ export function StatusChip({status}: {status: PrayerStatus}): ReactElement {
       ? [washes[tone], colors[tone]]
       : [colors[tone], colors.surface];
   return (
-    <View accessible role="status" style={[styles.chip, {backgroundColor}]}>
+    <View
+      accessible
+      role="status"
+      style={[styles.chip, {height, backgroundColor}]}>
       <Icon name={icon} size={28} color={color} />
       <AppText variant="label" maxFontSizeMultiplier={1.2} style={{color}}>
         {t(`status.${shown}`)}
@@ -41,7 +45,6 @@ export function StatusChip({status}: {status: PrayerStatus}): ReactElement {
 
 const styles = StyleSheet.create({
   chip: {
-    height: 40,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

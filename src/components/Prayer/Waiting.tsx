@@ -45,7 +45,7 @@ function Hearing({shared}: {shared: readonly WordId[]}): ReactElement {
   const {t} = useTranslation('prayer');
   const styles = useStyles();
   const {page} = useTheme();
-  const size = useIsShort() ? 88 : 152;
+  const size = useIsShort() ? 72 : 152;
   const starting = useStore(
     useServices().listening.store,
     state => state.phase === 'starting',

@@ -16,11 +16,11 @@ const PAGE_SHARE = 0.89;
 
 const SLIM = 56;
 
-/** What the prompt may take in landscape and still leave the due line uncovered. */
-const LANDSCAPE_PROMPT_SHARE = 0.45;
+/** What the prompt may take in landscape and still leave three lines, with the due one in the middle. */
+const LANDSCAPE_PROMPT_SHARE = 0.28;
 
 export interface LowerBarRoom extends Size {
-  /** Twice the page's type. */
+  /** Twice the page's type. A phone on its side has room only for about twice its upright type. */
   promptSize: number;
   promptHeight: number;
 }

@@ -20,6 +20,7 @@ import {
   typography,
 } from '../../theme';
 import {AppText, Direction, IconButton, Tappable} from '../common';
+import {useAndroidBack} from './useAndroidBack';
 
 interface MeaningsSheetProps {
   /** How high it first rises. */
@@ -45,6 +46,7 @@ export function MeaningsSheet({
   const heights = useMemo(() => [height, '100%'], [height]);
   // Too much at first, so that the last ayah can be scrolled to while the sheet is still rising.
   const [sunk, setSunk] = useState(useWindowDimensions().height);
+  useAndroidBack(onClose);
   return (
     <BottomSheet
       accessible={false}

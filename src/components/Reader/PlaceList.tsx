@@ -10,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {listPlaces, search, type Place} from '../../model/search';
 import {COLUMN_WIDTH, spacing} from '../../theme';
-import {EmptyState, Segmented} from '../common';
+import {EmptyState, Segmented, useBottomInset} from '../common';
 import {PlaceRow} from './PlaceRow';
 
 interface PlaceListProps {
@@ -28,6 +28,7 @@ export const PlaceList = memo(function Places({
   const all = useMemo(() => listPlaces(unit), [unit]);
   const found = useMemo(() => search(query), [query]);
   const browsing = query.trim() === '';
+  const underHomeBar = useBottomInset();
 
   const list = useRef<FlatList<Place>>(null);
   useEffect(
@@ -68,7 +69,11 @@ export const PlaceList = memo(function Places({
       updateCellsBatchingPeriod={16}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.rows}
+      style={{marginBottom: -underHomeBar}}
+      contentContainerStyle={[
+        styles.rows,
+        {paddingBottom: underHomeBar + spacing.lg},
+      ]}
     />
   );
 });
@@ -79,7 +84,7 @@ const styles = StyleSheet.create({
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
   units: {marginBottom: spacing.xs},

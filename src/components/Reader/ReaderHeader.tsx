@@ -6,7 +6,7 @@ import {getAyah, getPageOutline, type AyahId} from '../../model/quran';
 import {spacing, themedStyles} from '../../theme';
 import {
   AppText,
-  Icon,
+  Disc,
   IconButton,
   SettingsButton,
   Tappable,
@@ -40,19 +40,12 @@ export function ReaderHeader({
   const place = t('common:format.place', {juz, page});
 
   return (
-    <View
-      style={[
-        styles.bar,
-        !short && styles.tall,
-        (short || meaningsOpen) && styles.overScrolling,
-      ]}>
+    <View style={[styles.bar, (short || meaningsOpen) && styles.overScrolling]}>
       <Tappable
         aria-label={format.facts(name, place, t('index.open'))}
         onPress={onOpenIndex}
         style={styles.title}>
-        <View style={styles.disc}>
-          <Icon name="text-search" size={20} ink="good" />
-        </View>
+        <Disc icon="text-search" />
         <View style={[styles.words, short && styles.inOneLine]}>
           <AppText variant="strong">{name}</AppText>
           <AppText variant="small" ink="muted">
@@ -75,24 +68,19 @@ export function ReaderHeader({
   );
 }
 
-const useStyles = themedStyles(({colors, washes}) => ({
+const useStyles = themedStyles(({colors}) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: spacing.md,
     paddingEnd: spacing.xs,
+    paddingVertical: spacing.xs,
     borderBottomWidth: 1,
     borderColor: 'transparent',
   },
   overScrolling: {borderColor: colors.line},
-  tall: {paddingVertical: spacing.xs},
   title: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  disc: {
-    padding: spacing.sm,
-    borderRadius: spacing.md,
-    backgroundColor: washes.good,
-  },
   words: {flex: 1},
   inOneLine: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.md},
-  on: {backgroundColor: washes.good},
+  on: {backgroundColor: colors.card},
 }));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {View} from 'react-native';
+import {spacing, themedStyles} from '../../theme';
 import {AppText, Card} from '../common';
 
 export function Paragraphs({
@@ -8,10 +8,11 @@ export function Paragraphs({
 }: {
   parts: {title: string; body: string}[];
 }): ReactElement {
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {parts.map(({title, body}) => (
-        <View key={title} style={styles.part}>
+      {parts.map(({title, body}, index) => (
+        <View key={title} style={[styles.part, index > 0 && styles.ruled]}>
           <AppText role="heading" variant="strong" ink="deep">
             {title}
           </AppText>
@@ -24,8 +25,9 @@ export function Paragraphs({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({colors}) => ({
   card: {gap: spacing.lg},
   part: {gap: spacing.xs},
+  ruled: {paddingTop: spacing.lg, borderTopWidth: 1, borderColor: colors.line},
   body: {fontSize: 14},
-});
+}));

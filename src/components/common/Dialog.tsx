@@ -7,7 +7,6 @@ import {Button, type ButtonProps} from './Button';
 import {Overlay} from './Overlay';
 
 interface DialogProps {
-  visible: boolean;
   title: string;
   message?: string;
   /** The button beside Cancel. */
@@ -19,6 +18,16 @@ interface DialogProps {
 
 export function Dialog({
   visible,
+  ...dialog
+}: DialogProps & {visible: boolean}): ReactElement {
+  return (
+    <Overlay visible={visible} label={dialog.title} onClose={dialog.onClose}>
+      <DialogContent {...dialog} />
+    </Overlay>
+  );
+}
+
+export function DialogContent({
   title,
   message,
   action,
@@ -28,27 +37,25 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Overlay visible={visible} label={title} onClose={onClose}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-        {message ? <AppText ink="soft">{message}</AppText> : null}
-        {children}
-        <View style={styles.buttons}>
-          <Button
-            compact
-            kind="secondary"
-            label={cancelLabel ?? t('cancel')}
-            onPress={onClose}
-            style={styles.button}
-          />
-          <Button compact {...action} style={styles.button} />
-        </View>
-      </ScrollView>
-    </Overlay>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {message ? <AppText ink="soft">{message}</AppText> : null}
+      {children}
+      <View style={styles.buttons}>
+        <Button
+          compact
+          kind="secondary"
+          label={cancelLabel ?? t('cancel')}
+          onPress={onClose}
+          style={styles.button}
+        />
+        <Button compact {...action} style={styles.button} />
+      </View>
+    </ScrollView>
   );
 }
 

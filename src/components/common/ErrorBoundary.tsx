@@ -1,15 +1,24 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StatusBar, StyleSheet} from 'react-native';
+import {useTheme} from '../../theme';
+import {Column} from './Column';
 import {FailedState} from './States';
 
 function Crashed({onGoOn}: {onGoOn(): void}): ReactElement {
   const {t} = useTranslation();
+  const {dark} = useTheme();
   return (
-    <FailedState
-      title={t('crash.title')}
-      message={t('crash.message')}
-      action={{label: t('crash.goOn'), onPress: onGoOn}}
-    />
+    <ScrollView contentContainerStyle={styles.screen}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <Column>
+        <FailedState
+          title={t('crash.title')}
+          message={t('crash.message')}
+          action={{label: t('crash.goOn'), onPress: onGoOn}}
+        />
+      </Column>
+    </ScrollView>
   );
 }
 
@@ -29,3 +38,7 @@ export class ErrorBoundary extends Component<{children: ReactNode}> {
     );
   }
 }
+
+const styles = StyleSheet.create({
+  screen: {flexGrow: 1, justifyContent: 'center'},
+});

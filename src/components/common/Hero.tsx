@@ -28,11 +28,16 @@ export function Hero({
 }: HeroProps & {sky: Sky}): ReactElement {
   const short = useIsShort();
   const {width} = useWindowDimensions();
-  const mosqueWidth = short ? 128 : Math.min(168, width * 0.42);
+  const mosqueWidth = short ? 100 : Math.min(168, width * 0.42);
   // Upright, the mosque stands below the Settings button. On its side, beside it.
-  const clearance = short ? TOUCH_TARGET + spacing.xl : 0;
+  const clearance = short ? spacing.xl + (back ? 0 : TOUCH_TARGET) : 0;
   const overlap = lead ? OVERLAP : 0;
   const onSky = {color: sky.text, style: {backgroundColor: sky.glass}};
+  const lines = (
+    <AppText variant="small" style={[styles.text, {color: sky.softText}]}>
+      {subtitle}
+    </AppText>
+  );
   return (
     <View style={styles.hero}>
       <View style={{paddingBottom: overlap}}>
@@ -42,29 +47,24 @@ export function Hero({
           ground={overlap}
           clearance={clearance}
         />
-        <Column style={[styles.words, !short && styles.tall]}>
+        <Column style={short ? styles.slim : styles.tall}>
           <View style={styles.bar}>
             {back && <BackButton {...onSky} />}
-            <AppText
-              role="heading"
-              variant={short || back ? 'title' : 'display'}
-              maxFontSizeMultiplier={1.4}
-              style={[styles.title, {color: sky.text}]}>
-              {title}
-            </AppText>
+            <View style={[styles.words, short && {marginEnd: mosqueWidth}]}>
+              <AppText
+                role="heading"
+                variant={short || back ? 'title' : 'display'}
+                maxFontSizeMultiplier={1.4}
+                style={[styles.text, {color: sky.text}]}>
+                {title}
+              </AppText>
+              {short && lines}
+            </View>
             {!back && <SettingsButton {...onSky} />}
           </View>
-          <AppText
-            variant="small"
-            style={[
-              styles.subtitle,
-              {
-                color: sky.softText,
-                marginEnd: mosqueWidth + clearance - spacing.xxl,
-              },
-            ]}>
-            {subtitle}
-          </AppText>
+          {!short && (
+            <View style={{marginEnd: mosqueWidth - spacing.xxl}}>{lines}</View>
+          )}
         </Column>
       </View>
       {lead ? <Column style={styles.lead}>{lead}</Column> : null}
@@ -74,15 +74,21 @@ export function Hero({
 
 const styles = StyleSheet.create({
   hero: {paddingBottom: spacing.lg},
-  words: {
-    minHeight: 88,
-    gap: spacing.xs,
+  slim: {paddingVertical: spacing.md},
+  tall: {
+    minHeight: 156,
+    gap: 6,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  tall: {minHeight: 156},
   bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  title: {flex: 1, paddingStart: spacing.xs},
-  subtitle: {paddingStart: spacing.xs, paddingTop: 2},
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  text: {flexShrink: 1, paddingStart: spacing.xs},
   lead: {marginTop: -OVERLAP},
 });

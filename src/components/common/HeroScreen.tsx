@@ -3,6 +3,7 @@ import {FlatList, KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {NIGHT_SKY, skyAt, spacing, themedStyles, useTheme} from '../../theme';
 import {Column} from './Column';
+import {Footer} from './Footer';
 import {Hero, type HeroProps} from './Hero';
 import {ScreenStatusBar} from './ScreenStatusBar';
 import {useBottomInset} from './useBottomInset';
@@ -65,9 +66,7 @@ export function HeroScreen<T>({
         }}
       />
       {footer ? (
-        <View style={[styles.foot, {paddingBottom: bottom}]}>
-          <Column style={styles.footer}>{footer}</Column>
-        </View>
+        <Footer style={{paddingBottom: bottom}}>{footer}</Footer>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -77,6 +76,4 @@ const useStyles = themedStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.ground},
   children: {paddingBottom: spacing.sm},
   item: {paddingTop: spacing.sm},
-  foot: {borderTopWidth: 1, borderTopColor: colors.line},
-  footer: {gap: spacing.sm, paddingVertical: spacing.md},
 }));

@@ -1,12 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, spacing, themedStyles} from '../../theme';
@@ -16,7 +9,8 @@ interface OverlayProps {
   visible: boolean;
   label: string;
   onClose(): void;
-  style?: StyleProp<ViewStyle>;
+  /** Takes the height that there is, for a long list. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -25,7 +19,7 @@ export function Overlay({
   visible,
   label,
   onClose,
-  style,
+  tall,
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
@@ -49,7 +43,9 @@ export function Overlay({
         />
         <Direction
           style={[styles.room, {marginTop: top, marginBottom: bottom}]}>
-          <View onAccessibilityEscape={onClose} style={[styles.panel, style]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, tall && styles.tall]}>
             {children}
           </View>
         </Direction>
@@ -78,4 +74,5 @@ const useStyles = themedStyles(({colors, shadows}) => ({
     backgroundColor: colors.ground,
     boxShadow: shadows.raised,
   },
+  tall: {flex: 1, maxHeight: 720},
 }));

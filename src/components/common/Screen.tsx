@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useTheme} from '../../theme';
 import {Column} from './Column';
+import {Footer} from './Footer';
 import {ScreenStatusBar} from './ScreenStatusBar';
 import {TopBar, type TopBarProps} from './TopBar';
 import {useBottomInset} from './useBottomInset';
@@ -61,7 +62,7 @@ export function ScrollScreen({
         ]}>
         <Column style={styles.content}>{children}</Column>
       </ScrollView>
-      {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </Screen>
   );
 }
@@ -70,6 +71,5 @@ const styles = StyleSheet.create({
   screen: {flex: 1},
   bar: {paddingHorizontal: 0},
   scrolled: {flexGrow: 1},
-  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.xl},
-  footer: {gap: spacing.sm, paddingVertical: spacing.md},
+  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg},
 });

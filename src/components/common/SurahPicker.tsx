@@ -22,6 +22,10 @@ interface Choice {
   onChange(surah: number): void;
 }
 
+interface PickerProps extends Choice {
+  onClose(): void;
+}
+
 /** Not a FlatList: in the browser, one that is opened from a `HeroScreen` wouldn't scroll. */
 function SurahList({value, onChange}: Choice): ReactElement {
   const {t} = useTranslation();
@@ -33,7 +37,7 @@ function SurahList({value, onChange}: Choice): ReactElement {
 
   function scrollToChosen({nativeEvent: {layout}}: LayoutChangeEvent): void {
     list.current?.scrollTo({
-      y: Math.max(0, layout.y - layout.height),
+      y: Math.max(0, layout.y - layout.height - spacing.sm),
       animated: false,
     });
   }
@@ -85,10 +89,25 @@ function SurahList({value, onChange}: Choice): ReactElement {
 /** A searchable list of the surahs, over the screen. Choosing one closes it. */
 export function SurahPicker({
   visible,
+  ...picker
+}: PickerProps & {visible: boolean}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Overlay
+      tall
+      visible={visible}
+      label={t('surahPicker.title')}
+      onClose={picker.onClose}>
+      <SurahPickerContent {...picker} />
+    </Overlay>
+  );
+}
+
+export function SurahPickerContent({
   value,
   onChange,
   onClose,
-}: Choice & {visible: boolean; onClose(): void}): ReactElement {
+}: PickerProps): ReactElement {
   const {t} = useTranslation();
 
   function choose(surah: number): void {
@@ -97,11 +116,7 @@ export function SurahPicker({
   }
 
   return (
-    <Overlay
-      visible={visible}
-      label={t('surahPicker.title')}
-      onClose={onClose}
-      style={styles.panel}>
+    <View style={styles.content}>
       <TopBar
         title={t('surahPicker.title')}
         trailing={
@@ -109,12 +124,12 @@ export function SurahPicker({
         }
       />
       <SurahList value={value} onChange={choose} />
-    </Overlay>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {flex: 1, maxHeight: 720, paddingTop: spacing.xs},
+  content: {flex: 1, paddingTop: spacing.xs},
   search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
   rows: {
     gap: spacing.sm,

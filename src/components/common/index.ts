@@ -15,6 +15,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './NavigationButtons';
 export * from './NumberField';
+export * from './Overlay';
 export * from './Ring';
 export * from './Row';
 export * from './Screen';

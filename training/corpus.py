@@ -61,7 +61,7 @@ def _align(folder: Path, listener: Listener, pronunciation: Pronunciation, pool:
         if len(recordings[name]) > _LONGEST_SECONDS * RATE:
             return Reading([], [], np.inf, np.inf)
         return align(
-            listener.hear(recordings[name] / np.float32(32768)), keys_of(name), pronunciation
+            listener.hear(recordings[name].astype(np.float32) / 32768), keys_of(name), pronunciation
         )
 
     if known.keys() != recordings.keys():

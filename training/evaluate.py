@@ -34,7 +34,7 @@ def _score(hear: Hear, clips: list[Clip], acoustics: Acoustics, room: Room) -> s
     lead = RATE // 4
     for clip in clips:
         tail = next_fast_len(len(clip.pcm) + RATE, real=True) - len(clip.pcm) - lead
-        speech = np.pad(clip.pcm / np.float32(clip.loudness), (lead, tail))
+        speech = np.pad(clip.pcm.astype(np.float32) / float(clip.loudness), (lead, tail))
         sounds, frames = best_guess(hear(0.03 * acoustics.play(speech, room, dice)[0]))
         said = clip.sounds != BLANK
         edits = Levenshtein.editops(clip.sounds[said].tolist(), sounds.tolist())

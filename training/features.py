@@ -38,7 +38,7 @@ def spectrum(samples: Floats) -> Floats:
     """A row of powers for every 10 ms, from the 25 ms that end with it."""
     windows = torch.from_numpy(np.pad(samples, (HISTORY, FFT - len(WINDOW)))).unfold(0, FFT, HOP)
     taper = torch.from_numpy(np.pad(WINDOW, (0, FFT - len(WINDOW))))
-    squares = torch.view_as_real(torch.fft.rfft(windows * taper)).square_().numpy()
+    squares: Floats = torch.view_as_real(torch.fft.rfft(windows * taper)).square_().numpy()
     return squares[:, :BINS, 0] + squares[:, :BINS, 1]
 
 

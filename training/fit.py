@@ -73,7 +73,7 @@ class _Optimiser:
 
     def __init__(self, model: nn.Module, schedule: Schedule) -> None:
         self.weights = list(model.parameters())
-        self._momenta = {
+        self._momenta: dict[Tensor, Tensor] = {
             w: torch.zeros_like(w) for w in self.weights if w.ndim == 2 and min(w.shape) > 64
         }
         self._adam = torch.optim.AdamW(

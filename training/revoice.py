@@ -24,7 +24,7 @@ def _period(thin: Floats, at: int) -> int:
             shared += here[k] * there[k]
             energy += here[k] * here[k] + there[k] * there[k]
         # A multiple of the period fits as well as the period, so longer lags pay a little.
-        fit = 2 * shared / energy - 0.004 * lag
+        fit = float(2 * shared / energy) - 0.004 * lag
         if fit > best:
             best, period = fit, lag
     return period * _THINNING

@@ -3,7 +3,7 @@
 import json
 import re
 from pathlib import Path
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from .errors import DataError
 
@@ -24,7 +24,7 @@ class Form(NamedTuple):
 
 class Pronunciation:
     def __init__(self, *tables: Path) -> None:
-        self._texts = {}
+        self._texts: dict[str, list[list[dict[str, Any]]]] = {}
         for path in tables:
             table = json.loads(path.read_text("utf-8"))
             if "".join(table["sounds"]) != SOUNDS:

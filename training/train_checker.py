@@ -10,7 +10,7 @@ from numpy.random import Generator
 from tqdm import tqdm
 
 from . import whisper
-from .acoustics import Acoustics, Room
+from .acoustics import ROOMS, Acoustics
 from .checker import WINDOW_FRAMES, Checker, listened
 from .examples import Examples
 from .features import features
@@ -22,7 +22,7 @@ from .text import Pronunciation
 
 _ORDINARY_SHARE = 0.15
 # People test their memorisation at home.
-_ROOMS: list[Room] = ["near"] * 6 + ["room"] * 3 + ["mosque"]
+_ROOM_SHARES = (0.6, 0.3, 0.1)
 _EXAMPLES_A_LESSON = 3
 _DROPOUT = 0.1
 _WITHOUT_LISTENER = 0.5
@@ -41,7 +41,9 @@ def fill_stock(data: Path, pronunciation: Pronunciation, count: int, pool: Execu
     def add(path: Path) -> None:
         dice = np.random.default_rng()
         example = examples.draw(dice, WINDOW_FRAMES)
-        samples = acoustics.recording(example.samples, _ROOMS[dice.integers(len(_ROOMS))], dice)
+        samples = acoustics.recording(
+            example.samples, ROOMS[dice.choice(len(ROOMS), p=_ROOM_SHARES)], dice
+        )
         if dice.random() < 0.15:
             example = example.until_a_pause(dice)
             samples[len(example.samples) :] = 0
@@ -72,7 +74,7 @@ def train_checker(
         for x in inputs:
             x *= torch.from_numpy(dice.random((len(x), 1, x.shape[2])) > _DROPOUT) / (1 - _DROPOUT)
         # The listener knows these voices, so it would be trusted too far on strangers.
-        inputs[1][dice.random(len(chosen)) < _WITHOUT_LISTENER] = 0
+        inputs[1][torch.rand(len(chosen)) < _WITHOUT_LISTENER] = 0
         outputs = model(*(x.to(device) for x in inputs))
         loss, ctc = total_loss(outputs, said)
         return Lesson(loss, ctc, sum(map(len, said)))

@@ -1,4 +1,12 @@
-const OUTSIDE = ['speech', 'phone', 'server', 'dev', 'test', 'scripts', 'bench'];
+const OUTSIDE = [
+  'speech',
+  'phone',
+  'server',
+  'dev',
+  'test',
+  'scripts',
+  'bench',
+];
 const INTERFACE = ['screens', 'components', 'navigation', 'hooks', 'contexts'];
 
 /** Imports point one way: screens → stores and services → model and ports. */
@@ -9,7 +17,10 @@ const layer = (files, folders, packages = []) => ({
       'error',
       {
         paths: packages,
-        patterns: folders.flatMap(name => [`../**/${name}`, `../**/${name}/**`]),
+        patterns: folders.flatMap(name => [
+          `../**/${name}`,
+          `../**/${name}/**`,
+        ]),
       },
     ],
   },
@@ -18,7 +29,14 @@ const layer = (files, folders, packages = []) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'android/', 'ios/', 'training/', 'src/assets/', 'playwright-report/'],
+  ignorePatterns: [
+    'build/',
+    'android/',
+    'ios/',
+    'training/',
+    'src/assets/',
+    'playwright-report/',
+  ],
   env: {es2022: true},
   overrides: [
     {
@@ -29,12 +47,23 @@ module.exports = {
         '@typescript-eslint/no-explicit-any': 'error',
       },
     },
-    {files: ['src/**', 'speech/**', 'phone/**'], rules: {'no-console': 'error'}},
+    {
+      files: ['src/**', 'speech/**', 'phone/**'],
+      rules: {'no-console': 'error'},
+    },
     layer(['src/**'], OUTSIDE),
     layer(['src/services/**', 'src/stores/**'], [...OUTSIDE, ...INTERFACE]),
     layer(
       ['src/model/**', 'src/ports/**'],
-      [...OUTSIDE, ...INTERFACE, 'services', 'stores', 'ports', 'i18n', 'theme'],
+      [
+        ...OUTSIDE,
+        ...INTERFACE,
+        'services',
+        'stores',
+        'ports',
+        'i18n',
+        'theme',
+      ],
       ['react', 'react-native'],
     ),
   ],

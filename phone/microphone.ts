@@ -19,21 +19,12 @@ const UNPROCESSED: SessionOptions = {
   iosCategory: 'record',
   iosMode: 'measurement',
 };
-const ANDROID_RATE = 48000;
+const WISHED_FORMAT = {
+  sampleRate: SAMPLE_RATE,
+  bufferLength: FRAME_SAMPLES,
+  channelCount: 1,
+};
 const INPUTS_POLL_MS = 1000;
-
-/**
- * On Android the library's resampler has only a first-order filter, which would fold the hiss
- * of each sibilant into the sounds below it. There the app's own resampler does the job.
- */
-function wishedFormat(): Parameters<AudioRecorder['onAudioReady']>[0] {
-  const sampleRate = Platform.OS === 'android' ? ANDROID_RATE : SAMPLE_RATE;
-  return {
-    sampleRate,
-    bufferLength: (FRAME_SAMPLES * sampleRate) / SAMPLE_RATE,
-    channelCount: 1,
-  };
-}
 
 /** The recorder returns its failures. */
 function throwIfFailed(
@@ -108,7 +99,7 @@ async function record(
   try {
     recorder.onError(onLost);
     throwIfFailed(
-      recorder.onAudioReady(wishedFormat(), ({buffer}) =>
+      recorder.onAudioReady(WISHED_FORMAT, ({buffer}) =>
         listener.onSamples(buffer.getChannelData(0), buffer.sampleRate),
       ),
     );

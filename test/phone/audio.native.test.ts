@@ -114,10 +114,10 @@ describe('the microphone on Android', () => {
   });
   afterEach(() => jest.useRealTimers());
 
-  it('leaves the resampling to the app, a frame at a time', async () => {
+  it('leaves the resampling to the library, a frame at a time', async () => {
     const {microphone, listener} = setUp();
     await (await microphone.open(listener)).close();
-    expect(audio.format).toMatchObject({sampleRate: 48000, bufferLength: 1920});
+    expect(audio.format).toMatchObject({sampleRate: 16000, bufferLength: 640});
   });
 
   it('is lost once when a headset comes, and not after it is closed', async () => {

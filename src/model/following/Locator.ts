@@ -11,13 +11,11 @@ interface Candidate {
   cost: number;
 }
 
-export const L = {seeds: 24, lead: 5};
+export const L = {seeds: 64, lead: 5};
 const KEPT = 40;
 const LEAST_GAIN = 8;
 const LOST = 16;
 const SAME_PLACE = 5;
-/** A fainter peak is more often nothing than the sound that it looks like. */
-const SEED_CERTAINTY = 0.25;
 
 function worthOf({trail, cost}: Candidate): number {
   return trail.score - cost;
@@ -38,18 +36,13 @@ export class Locator {
 
   /** Takes the history's latest sound. New places are tried only when `searching`. */
   hear(searching: boolean): void {
-    const {gains, likeliest, certainty} = this.history.at(
-      this.history.count - 1,
-    );
-    this.candidates.forEach(({trail}) => trail.hear(gains));
-    const most = searching ? L.seeds : 0;
-    this.consider(
-      certainty > SEED_CERTAINTY ? this.seeder.hear(likeliest, most) : [],
-    );
+    const sound = this.history.at(this.history.count - 1);
+    this.candidates.forEach(({trail}) => trail.hear(sound.gains));
+    this.consider(this.seeder.hear(sound, searching ? L.seeds : 0));
     // Misheard sounds may have hidden its twins from the index, so the text is asked too.
     const found = this.found();
     if (found) {
-      this.consider(lookAlikesOf(found.firstWord, found.place, L.seeds));
+      this.consider(lookAlikesOf(found.firstWord, found.place, KEPT / 2));
     }
   }
 

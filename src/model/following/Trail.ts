@@ -14,6 +14,8 @@ export class Trail {
   /** The first heard sound that it explains, and the word that it takes it for. */
   readonly from: number;
   readonly firstWord: WordId;
+  /** How many of that word's first sounds it lacks. */
+  readonly lacks: number;
   private readonly ahead: Band;
   private readonly earlierGain: number;
   private readonly earlierScore: number;
@@ -42,6 +44,7 @@ export class Trail {
     }
     this.from = from;
     this.firstWord = wordAt(first);
+    this.lacks = first - usualReading().wordStarts[this.firstWord];
     this.earlierGain = gain + own;
     this.earlierScore = score + own;
     this.ahead = new Band(place, 1);

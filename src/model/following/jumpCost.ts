@@ -7,13 +7,13 @@ import type {Transcript} from './Transcript';
 
 /** In the unit of `HeardSound.gains`: three clear words are worth about 35. */
 export const JUMP = {
-  whileSearching: 14,
+  whileSearching: 12,
   nearby: 15,
   away: 28,
   ayahOpening: -3,
   surahAfterBasmala: -5,
   perSoundOfTalk: 1.2,
-  forgiven: 2,
+  insideWord: 1.5,
 };
 const NEARBY_WORDS = 60;
 /** A place found fewer words ago than this may still be the wrong one. */
@@ -30,6 +30,7 @@ export function jumpCost(
   const ayah = ayahAround(trail.firstWord);
   const afterBasmala = last && phraseOf(last.node) === 'basmala';
   const opening =
+    (trail.lacks > 0 ? JUMP.insideWord : 0) +
     (ayah.firstWord === trail.firstWord ? JUMP.ayahOpening : 0) +
     (ayah.number === 1 && afterBasmala ? JUMP.surahAfterBasmala : 0);
   if (place !== null && Math.abs(trail.word - place) < NEARBY_WORDS) {
@@ -57,5 +58,5 @@ function talkBefore(to: number, settled: number, history: History): number {
   ) {
     from--;
   }
-  return Math.max(0, history.clarity(from, to) - JUMP.forgiven);
+  return history.clarity(from, to);
 }

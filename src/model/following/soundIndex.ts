@@ -4,7 +4,7 @@ import {
   usualReading,
   type Sound,
 } from '../pronunciation';
-import {partOf, type WordId} from '../quran';
+import {AYAH_COUNT, getAyah, partOf, type WordId} from '../quran';
 
 /** The index knows only consonants, and merges those that echo blurs most. */
 const GROUPS = 'ء ب تط ث ج ح خ دض ذظ ر ز سص ش ع غ ف ق ك ل م نN ه و ي'.split(
@@ -32,6 +32,8 @@ interface SoundIndex {
   last: Int32Array;
   /** For each place, the one before it with the same key; 0 ends the list. */
   earlier: Int32Array;
+  /** For each place, how many sounds into its ayah it is, up to 255. */
+  depths: Uint8Array;
 }
 
 let index: SoundIndex | undefined;
@@ -52,9 +54,19 @@ export function soundIndex(): SoundIndex {
         last[key] = place;
       }
     }
-    index = {counts, last, earlier};
+    index = {counts, last, earlier, depths: ayahDepths()};
   }
   return index;
+}
+
+function ayahDepths(): Uint8Array {
+  const {sounds, wordStarts} = usualReading();
+  const ramp = Uint8Array.from({length: 255}, (_, i) => i);
+  const depths = new Uint8Array(sounds.length + ramp.length).fill(255);
+  for (let ayah = 0; ayah < AYAH_COUNT; ayah++) {
+    depths.set(ramp, wordStarts[getAyah(ayah).firstWord]);
+  }
+  return depths;
 }
 
 const LOOK_ALIKE = {sounds: 28, keys: 6, commonest: 600};

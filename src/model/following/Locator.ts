@@ -12,6 +12,8 @@ interface Candidate {
 }
 
 export const L = {seeds: 64, lead: 5};
+/** Sounds looked back over in one go, so that no step holds up the screen. */
+const MOST_WORK = 800;
 const KEPT = 40;
 const LEAST_GAIN = 8;
 const LOST = 16;
@@ -86,11 +88,16 @@ export class Locator {
 
   private consider(places: readonly number[]): void {
     const known = new Set(this.candidates.map(({trail}) => trail.place));
-    const fresh = places
-      .filter(place => !known.has(place))
-      .map(place => new Trail(place, this.history))
-      .filter(trail => trail.gain > LEAST_GAIN)
-      .map(trail => ({trail, cost: this.costOf(trail)}));
+    const fresh: Candidate[] = [];
+    for (let i = 0, work = 0; i < places.length && work < MOST_WORK; i++) {
+      if (!known.has(places[i])) {
+        const trail = new Trail(places[i], this.history);
+        work += trail.lookedBack;
+        if (trail.gain > LEAST_GAIN) {
+          fresh.push({trail, cost: this.costOf(trail)});
+        }
+      }
+    }
     this.candidates = bestApart([...this.candidates, ...fresh]);
   }
 

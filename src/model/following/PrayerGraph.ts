@@ -7,7 +7,14 @@ import {
 } from '../pronunciation';
 import {AYAH_COUNT, ayahOfWord, getAyah, type WordId} from '../quran';
 import type {Arc, Graph} from './Beam';
-import {FATIHA, ayahAround, lastWordOf, surahAround, wordsFrom} from './places';
+import {
+  FATIHA,
+  ayahAround,
+  isWithin,
+  lastWordOf,
+  surahAround,
+  wordsFrom,
+} from './places';
 import {readingsOf} from './readings';
 
 /** The node for whatever isn't the text or a phrase. Words are their own ids. */
@@ -37,7 +44,6 @@ const WORDS_AHEAD = 6;
 /** What an imam may say next, given where he is. */
 export class PrayerGraph implements Graph {
   private place: WordId | null = null;
-  private toText: readonly Arc[] = [];
   private favoured: readonly WordId[] = [];
   private readonly arcs = new Map<number, Arc[]>();
   private readonly phrases = PHRASE_NAMES.map(name => [inOneBreath(name)]);
@@ -45,24 +51,30 @@ export class PrayerGraph implements Graph {
   /** `place` is the last word that he said. */
   moveTo(place: WordId | null): void {
     this.place = place;
-    this.toText = place === null ? [] : around(place);
     this.arcs.clear();
   }
 
-  /** In place of a known place: he begins among these words, or at their ayah's opening just before. */
+  /**
+   * Until the next `moveTo`, he only begins about `first`, or at its ayah's opening
+   * just before, and goes on towards `last`. So few paths are quick to hear again.
+   */
   openOnto(first: WordId, last: WordId): void {
-    const {firstWord} = ayahAround(first);
-    const from = Math.max(
-      firstWord,
-      first - WORDS_AHEAD,
-      FATIHA.opening,
-      surahAround(last).first,
+    const start = Math.max(first, FATIHA.opening, surahAround(last).first);
+    const {firstWord} = ayahAround(start);
+    const words = wordsFrom(
+      Math.max(firstWord, start - WORDS_AHEAD),
+      Math.min(last, start + 2),
     );
-    this.moveTo(null);
-    this.toText = wordsFrom(from, last).map(to => ({
-      to,
-      cost: to === ayahAround(to).firstWord ? COST.resume : COST.favoured,
-    }));
+    this.arcs.clear();
+    this.place = null;
+    this.arcs.set(OTHER, [
+      {to: OTHER, cost: 0},
+      ...words.map(to => ({
+        to,
+        cost: to === ayahAround(to).firstWord ? COST.resume : COST.favoured,
+      })),
+    ]);
+    wordsFrom(words[0], last).forEach(word => this.arcs.set(word, ahead(word)));
   }
 
   favour(places: readonly WordId[]): void {
@@ -87,16 +99,12 @@ export class PrayerGraph implements Graph {
 
   private fromWord(word: WordId): Arc[] {
     const ayah = ayahAround(word);
-    const {last} = surahAround(word);
-    const ahead = COST.wordsAhead
-      .map((cost, i) => ({to: word + 1 + i, cost}))
-      .filter(({to}) => to <= last && ayahOfWord(to) <= ayah.id + 1);
     const stop =
       word === lastWordOf(ayah) ? COST.stopAtAyahEnd : COST.stopInsideAyah;
     const isAtPlace = word === this.place || word - 1 === this.place;
     const stopped = isAtPlace ? this.arcsFrom(OTHER) : [{to: OTHER, cost: 0}];
     return [
-      ...ahead,
+      ...ahead(word),
       ...stopped.map(({to, cost}) => ({to, cost: cost + stop})),
     ];
   }
@@ -112,9 +120,15 @@ export class PrayerGraph implements Graph {
         to,
         cost: COST.favoured,
       })),
-      ...this.toText,
+      ...(this.place === null ? [] : around(this.place)),
     ];
   }
+}
+
+function ahead(word: WordId): Arc[] {
+  return COST.wordsAhead
+    .map((cost, i) => ({to: word + 1 + i, cost}))
+    .filter(({to}) => isWithin(to, word, 0, Infinity));
 }
 
 function around(place: WordId): Arc[] {

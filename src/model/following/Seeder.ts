@@ -26,7 +26,7 @@ export class Seeder {
   private readonly votes = new Float32Array(this.length / DRIFT + 3);
   private readonly votedAt = new Int32Array(this.votes.length);
 
-  /** Up to `most` places for this sound: those that earlier sounds agree with most. */
+  /** Up to `most` places for this sound: first those that earlier sounds agree with most. */
   hear({likeliest, certainty, frame}: HeardSound, most: number): number[] {
     if (certainty > COUNTED_CERTAINTY) {
       this.heard++;
@@ -47,7 +47,7 @@ export class Seeder {
       }
     }
     return Array.from(
-      new Float64Array(ranked).sort().slice(-most),
+      new Float64Array(ranked).sort().slice(-most).reverse(),
       rank => rank % this.length,
     );
   }

@@ -16,6 +16,8 @@ export class Trail {
   readonly firstWord: WordId;
   /** How many of that word's first sounds it lacks. */
   readonly lacks: number;
+  /** How many sounds it looked back over, which is what it cost to make. */
+  readonly lookedBack: number = 0;
   private readonly ahead: Band;
   private readonly earlierGain: number;
   private readonly earlierScore: number;
@@ -33,6 +35,7 @@ export class Trail {
     let score = history.scoreBefore(latest);
     for (let i = latest - 1; i >= oldest; i--) {
       back.hear(history.at(i).gains);
+      this.lookedBack++;
       score = Math.max(score, history.scoreBefore(i) + back.gain);
       if (back.gain > gain) {
         gain = back.gain;

@@ -35,3 +35,18 @@ export function areThreeWords(first: WordId, last: WordId): boolean {
     ) >= 3
   );
 }
+
+/** Whether the word lies that close to the place, in its surah and past no whole ayah. */
+export function isWithin(
+  word: WordId,
+  place: WordId,
+  back: number,
+  ahead: number,
+): boolean {
+  const {first, last} = surahAround(place);
+  return (
+    word >= Math.max(first, place - back) &&
+    word <= Math.min(last, place + ahead) &&
+    ayahOfWord(word) <= ayahOfWord(place) + 1
+  );
+}

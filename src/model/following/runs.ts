@@ -1,7 +1,7 @@
 /** A run is one phrase, or words in their order, on the best path and not yet settled. */
-import {ayahOfWord, type WordId} from '../quran';
+import type {WordId} from '../quran';
 import type {Visit} from './Beam';
-import {surahAround} from './places';
+import {isWithin} from './places';
 import {OTHER, phraseOf} from './PrayerGraph';
 
 /** How a run stands to the last settled word. */
@@ -60,19 +60,4 @@ export function gainOf(run: readonly Visit[]): number {
   return run.length === 0
     ? 0
     : run[run.length - 1].score - run[0].score + run[0].gain;
-}
-
-/** Whether the word lies that close to the place, in its surah and past no whole ayah. */
-function isWithin(
-  word: WordId,
-  place: WordId,
-  back: number,
-  ahead: number,
-): boolean {
-  const {first, last} = surahAround(place);
-  return (
-    word >= Math.max(first, place - back) &&
-    word <= Math.min(last, place + ahead) &&
-    ayahOfWord(word) <= ayahOfWord(place) + 1
-  );
 }

@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import {isPage, type WordId} from '../../model/quran';
 import {MushafPage} from './MushafPage';
@@ -32,10 +33,15 @@ export function FollowingPage({
   ...onPage
 }: FollowingPageProps): ReactElement {
   const [size, onLayout] = useSize();
-  const [turn, setTurn] = useState({from: page, to: page});
+  const [turn, setTurn] = useState({from: page, to: page, count: 0});
   if (turn.to !== page) {
-    setTurn({from: turn.to, to: page});
+    setTurn({from: turn.to, to: page, count: turn.count + 1});
   }
+  // One clock for all the leaves, so that no gap opens between two of them.
+  const turned = useSharedValue(0);
+  useEffect(() => {
+    turned.set(withTiming(turn.count, TURN));
+  }, [turned, turn.count]);
   const drawn = [...new Set([turn.from, page, page + 1, ...upcoming])]
     .filter(isPage)
     .sort((a, b) => a - b);
@@ -47,6 +53,8 @@ export function FollowingPage({
           <Leaf
             key={number}
             width={size.width}
+            turn={turn.count}
+            turned={turned}
             from={Math.sign(turn.from - number)}
             to={Math.sign(page - number)}>
             <MushafPage
@@ -67,20 +75,29 @@ export function FollowingPage({
 
 interface LeafProps {
   width: number;
+  /** The latest turn's number, and how far the turns have come. */
+  turn: number;
+  turned: SharedValue<number>;
   /** Where it lay before the turn and where it lies after: 1 on the right, among the pages read, 0 in view, −1 on the left. */
   from: number;
   to: number;
   children: ReactNode;
 }
 
-function Leaf({width, from, to, children}: LeafProps): ReactElement {
-  const side = useSharedValue(to === 0 ? from : to);
-  useEffect(() => {
-    // One that only changes sides mustn't cross the screen to do so.
-    side.set(from === 0 || to === 0 ? withTiming(to, TURN) : to);
-  }, [side, from, to]);
+function Leaf({
+  width,
+  turn,
+  turned,
+  from,
+  to,
+  children,
+}: LeafProps): ReactElement {
+  // One that only changes sides mustn't cross the screen to do so.
+  const way = from === 0 || to === 0 ? from - to : 0;
   const place = useAnimatedStyle(() => ({
-    transform: [{translateX: side.get() * width}],
+    transform: [
+      {translateX: (to + way * Math.min(1, turn - turned.get())) * width},
+    ],
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, place]}>

@@ -11,7 +11,9 @@ interface Candidate {
   cost: number;
 }
 
-export const L = {seeds: 64, lead: 5};
+const SEEDS = 64;
+/** How far the best place must lead the second: about one clear consonant. */
+const LEAD = 4;
 /** Sounds looked back over in one go, so that no step holds up the screen. */
 const MOST_WORK = 800;
 const KEPT = 40;
@@ -40,7 +42,7 @@ export class Locator {
   hear(searching: boolean): void {
     const sound = this.history.at(this.history.count - 1);
     this.candidates.forEach(({trail}) => trail.hear(sound.gains));
-    this.consider(this.seeder.hear(sound, searching ? L.seeds : 0));
+    this.consider(this.seeder.hear(sound, searching ? SEEDS : 0));
     // Misheard sounds may have hidden its twins from the index, so the text is asked too.
     const found = this.found();
     if (found) {
@@ -53,7 +55,7 @@ export class Locator {
     const [best, second] = this.candidates;
     if (
       !this.beatsPath(best) ||
-      (second && worthOf(best) - worthOf(second) < L.lead)
+      (second && worthOf(best) - worthOf(second) < LEAD)
     ) {
       return null;
     }

@@ -1,10 +1,4 @@
-import {
-  PHRASE_NAMES,
-  formIndex,
-  phraseForms,
-  type PhraseName,
-  type Sound,
-} from '../pronunciation';
+import {PHRASE_NAMES, type PhraseName, type Sound} from '../pronunciation';
 import {AYAH_COUNT, ayahOfWord, getAyah, type WordId} from '../quran';
 import type {Arc, Graph} from './Beam';
 import {
@@ -15,7 +9,7 @@ import {
   surahAround,
   wordsFrom,
 } from './places';
-import {readingsOf} from './readings';
+import {phraseSounds, readingsOf} from './readings';
 
 /** The node for whatever isn't the text or a phrase. Words are their own ids. */
 export const OTHER = -1;
@@ -38,6 +32,8 @@ const COST = {
   /** To the opening of an ayah, from two before his to four after it. */
   ayahs: [6, 6, 3.5, 4, 8, 8.5, 9],
 };
+/** A phrase is said on the move, away from the microphone, so its first sounds may be lost. */
+const SOFT_START = 3;
 const WORDS_BACK = 10;
 const WORDS_AHEAD = 6;
 
@@ -46,7 +42,10 @@ export class PrayerGraph implements Graph {
   private place: WordId | null = null;
   private favoured: readonly WordId[] = [];
   private readonly arcs = new Map<number, Arc[]>();
-  private readonly phrases = PHRASE_NAMES.map(name => [inOneBreath(name)]);
+  private readonly phrases = PHRASE_NAMES.map(phraseSounds).map(sounds => [
+    sounds,
+    sounds.slice(SOFT_START),
+  ]);
 
   /** `place` is the last word that he said. */
   moveTo(place: WordId | null): void {
@@ -146,12 +145,5 @@ function around(place: WordId): Arc[] {
   const {first, last} = surahAround(place);
   return arcs.filter(
     ({to}) => to >= Math.max(first, FATIHA.opening) && to <= last,
-  );
-}
-
-function inOneBreath(name: PhraseName): Sound[] {
-  return phraseForms(name).flatMap(
-    (forms, i, words) =>
-      forms[formIndex(i === 0, i === words.length - 1)].sounds,
   );
 }

@@ -15,17 +15,16 @@ import {Transcript, type Said} from './Transcript';
  * What settles a run: its gain over any speech, its lead over the best path
  * elsewhere, and the share of its last word that has been heard.
  */
-export const NEEDS: Record<Move, {gain: number; lead: number; heard: number}> =
-  {
-    next: {gain: 0.5, lead: 3.5, heard: 0.65},
-    near: {gain: 9, lead: 3, heard: 0.65},
-    far: {gain: 13, lead: 4, heard: 0.65},
-    phrase: {gain: 9, lead: 4, heard: 0.85},
-  };
+const NEEDS: Record<Move, {gain: number; lead: number; heard: number}> = {
+  next: {gain: 0.5, lead: 3.5, heard: 0.65},
+  near: {gain: 9, lead: 3, heard: 0.65},
+  far: {gain: 13, lead: 4, heard: 0.65},
+  phrase: {gain: 9, lead: 4, heard: 0.85},
+};
 /** A word that is being drawn out needs less: its last sounds may be seconds away. */
 const HELD = {frames: framesIn(0.4), heard: 0.45};
 /** Many ayahs open as the takbir does, so a phrase's ending must fit by itself. */
-export const ENDING = {sounds: 4, gain: 3};
+const ENDING = {sounds: 4, gain: 3};
 const BEAM_WIDTH = 18;
 /** Other places are tried when the latest sounds fit this badly, or this much is unsettled. */
 const DOUBT = {sounds: 10, misfit: 5, unsettled: 20};
@@ -108,9 +107,14 @@ export class Tracker {
     const unsettled = Math.max(trail.from - 20, transcript.last?.to ?? 0);
     const from = Math.max(history.oldest, Math.min(trail.from, unsettled));
     graph.openOnto(trail.firstWord, trail.word);
-    this.beam = this.beamFrom(from, trail.score - trail.gain);
+    const cost = jumpCost(trail, transcript, history);
+    this.beam = this.beamFrom(from, trail.score - trail.gain - cost);
     for (let i = from; i < history.count; i++) {
-      history.setScoreBefore(i + 1, this.beam.hear(history.at(i)).score);
+      const {score} = this.beam.hear(history.at(i));
+      history.setScoreBefore(
+        i + 1,
+        Math.max(score, history.scoreBefore(i + 1)),
+      );
     }
     graph.moveTo(transcript.place);
     this.locator.clear();

@@ -1,4 +1,4 @@
-import {FRAME_SECONDS} from '../audio/frame';
+import {FRAME_SECONDS, framesIn} from '../audio/frame';
 import type {PhraseName} from '../pronunciation';
 import {ayahOfWord, type WordId} from '../quran';
 import type {Visit} from './Beam';
@@ -22,6 +22,7 @@ const ENDS_RECITATION: PhraseName[] = ['takbir', 'tasmi', 'salam'];
 const MOST_FILLED = 5;
 /** A word is changed when, heard this clearly, it falls this far under a perfect fit. */
 const CHANGED = {clearShare: 0.7, misfit: 12, context: 12};
+const HUSH = {long: framesIn(2.5), piece: framesIn(0.8)};
 const USUAL_SECONDS_PER_SOUND = 0.13;
 
 /** The words and phrases that the tracker has settled on. */
@@ -35,8 +36,8 @@ export class Transcript {
   private readonly visits: Visit[] = [];
   private readonly history: History;
   private said: Said[] = [];
-  /** The frame of the last visit's last firm sound, and the longest hush in its second half. */
-  private end = {frame: 0, hush: 0};
+  /** When the firm sounds of the last visit's second half were heard. */
+  private end = [0];
 
   constructor(history: History) {
     this.history = history;
@@ -140,7 +141,7 @@ export class Transcript {
     const count = visits.splice(cut).length;
     if (count > 0) {
       this.said.push({type: 'mistaken', count});
-      this.end = {frame: 0, hush: 0};
+      this.end = [0];
       this.noteEnd();
     }
     return run.filter(visit => middleOf(visit) > (this.last?.to ?? -1));
@@ -156,19 +157,16 @@ export class Transcript {
   private noteEnd(): void {
     const {last, history} = this;
     if (last && last.from >= history.oldest) {
-      const frames = history.firmFrames(Math.floor(middleOf(last)), last.to);
-      this.end = {frame: frames[frames.length - 1], hush: longestStep(frames)};
+      const frames = history.firmFrames(last.from, last.to);
+      this.end = frames.slice(Math.floor(frames.length / 2));
     }
   }
 
   /** A word takes up stray sounds at its edges, so the real gap may lie inside it. */
   private gapBefore(visit: Visit): number {
-    const frames = this.history.firmFrames(
-      visit.from,
-      Math.ceil(middleOf(visit)),
-    );
-    const {frame, hush} = this.end;
-    return Math.max(hush, longestStep([frame, ...frames])) * FRAME_SECONDS;
+    const frames = this.history.firmFrames(visit.from, visit.to);
+    const start = frames.slice(0, Math.ceil(frames.length / 2));
+    return hushIn([...this.end, ...start]) * FRAME_SECONDS;
   }
 
   private notePace(visit: Visit): void {
@@ -220,8 +218,13 @@ export class Transcript {
   }
 }
 
-function longestStep(frames: readonly number[]): number {
-  return Math.max(0, ...frames.slice(1).map((frame, i) => frame - frames[i]));
+/** The longest step between these frames. Stray sounds may cut a long one up, so its pieces add. */
+function hushIn(frames: readonly number[]): number {
+  const steps = frames.slice(1).map((frame, i) => frame - frames[i]);
+  const longest = Math.max(0, ...steps);
+  return longest > HUSH.long
+    ? steps.filter(step => step > HUSH.piece).reduce((sum, step) => sum + step)
+    : longest;
 }
 
 function middleOf({from, to}: Visit): number {

@@ -6,8 +6,9 @@ import type {Trail} from './Trail';
 import type {Transcript} from './Transcript';
 
 /** In the unit of `HeardSound.gains`: three clear words are worth about 35. */
-export const JUMP = {
+const JUMP = {
   whileSearching: 12,
+  justFound: 20,
   nearby: 15,
   away: 28,
   ayahOpening: -3,
@@ -18,7 +19,7 @@ export const JUMP = {
 const NEARBY_WORDS = 60;
 /** A place found fewer words ago than this may still be the wrong one. */
 const YOUNG_RUN = 6;
-const TALK = {sounds: 40, endedBy: framesIn(3)};
+const TALK = {sounds: 80, endedBy: framesIn(3)};
 
 /** How unlikely it is that the recitation went to the trail's place. */
 export function jumpCost(
@@ -36,13 +37,11 @@ export function jumpCost(
   if (place !== null && Math.abs(trail.word - place) < NEARBY_WORDS) {
     return JUMP.nearby + opening;
   }
-  const isSearching =
-    place === null ||
-    runLength < YOUNG_RUN ||
-    place === surahAround(place).last;
+  const away = runLength < YOUNG_RUN ? JUMP.justFound : JUMP.away;
+  const isSearching = place === null || place === surahAround(place).last;
   const talk = talkBefore(trail.from, last?.to ?? 0, history);
   return (
-    (isSearching ? JUMP.whileSearching : JUMP.away) +
+    (isSearching ? JUMP.whileSearching : away) +
     opening +
     talk * JUMP.perSoundOfTalk
   );

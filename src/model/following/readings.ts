@@ -1,4 +1,10 @@
-import {formsOf, type Sound} from '../pronunciation';
+import {
+  formIndex,
+  formsOf,
+  phraseForms,
+  type PhraseName,
+  type Sound,
+} from '../pronunciation';
 import type {WordId} from '../quran';
 
 type Readings = readonly (readonly Sound[])[];
@@ -20,4 +26,12 @@ export function readingsOf(word: WordId): Readings {
     kept.set(word, readings);
   }
   return readings;
+}
+
+/** A phrase said in one breath. */
+export function phraseSounds(name: PhraseName): Sound[] {
+  return phraseForms(name).flatMap(
+    (forms, i, words) =>
+      forms[formIndex(i === 0, i === words.length - 1)].sounds,
+  );
 }

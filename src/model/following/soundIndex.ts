@@ -69,7 +69,7 @@ function ayahDepths(): Uint8Array {
   return depths;
 }
 
-const LOOK_ALIKE = {sounds: 28, keys: 6, commonest: 600};
+const LOOK_ALIKE = {sounds: 28, keys: 6, commonest: 1500};
 
 /** Up to `most` other places that end as the text from `firstWord` to `place` does, the most alike first. */
 export function lookAlikesOf(

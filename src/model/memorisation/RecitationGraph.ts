@@ -1,13 +1,7 @@
 import type {Arc, Graph} from '../following/Beam';
 import {FATIHA, ayahAround, surahAround} from '../following/places';
-import {readingsOf} from '../following/readings';
-import {
-  formIndex,
-  phraseForms,
-  toSounds,
-  type PhraseName,
-  type Sound,
-} from '../pronunciation';
+import {phraseSounds, readingsOf} from '../following/readings';
+import {toSounds, type PhraseName, type Sound} from '../pronunciation';
 import {AYAH_COUNT, getAyah, type WordId} from '../quran';
 import type {WordRange} from './range';
 
@@ -56,13 +50,8 @@ const LATER_SKIP_BONUS = 0.001;
 function phrasesAround({first}: WordRange): Sound[][] {
   const names: PhraseName[] =
     first === FATIHA.first ? ['istiadha'] : ['istiadha', 'basmala'];
-  const openings = names.map(name =>
-    phraseForms(name).flatMap(
-      (forms, i, all) => forms[formIndex(i === 0, i === all.length - 1)].sounds,
-    ),
-  );
   return [
-    ...openings,
+    ...names.map(phraseSounds),
     ...['صaدaقaللAهuلعaظIم', 'ءaستaغفiرuللAه'].map(toSounds),
   ];
 }

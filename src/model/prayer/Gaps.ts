@@ -3,7 +3,7 @@ import type {WordId} from '../quran';
 
 const LONGEST_BREATH = 1;
 /** What went unheard may have been recited this much faster than his usual pace. */
-const HASTE = 1.25;
+const HASTE = 1.5;
 /**
  * The audio's clock stands still in an interruption, so its length is a guess.
  * It covers several words, since the first may be half said or a look-alike.

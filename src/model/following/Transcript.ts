@@ -80,7 +80,7 @@ export class Transcript {
       fresh.forEach(visit => this.addPhrase(visit));
     } else {
       this.runLength = (move === 'far' ? 0 : this.runLength) + fresh.length;
-      this.addWords(fresh);
+      this.addWords(fresh, move);
     }
   }
 
@@ -91,9 +91,12 @@ export class Transcript {
     this.place = ENDS_RECITATION.includes(name) ? null : this.place;
   }
 
-  private addWords(run: readonly Visit[]): void {
+  private addWords(run: readonly Visit[], move: Move): void {
     for (const visit of run) {
-      const gap = this.gapBefore(visit);
+      // A jump's short first word may be made of stray sounds from before the gap.
+      const opensJump = move === 'far' && visit === run[0];
+      const {to} = opensJump ? run[Math.min(2, run.length - 1)] : visit;
+      const gap = this.gapBefore({...visit, to});
       for (const word of this.unheardBefore(visit)) {
         const {from} = visit;
         this.said.push({type: 'word', word, right: true, gap});

@@ -20,7 +20,7 @@ export default {
       },
       voices: {
         title: 'Voices',
-        body: 'The models learned from published recitations and open sets of speech, which the model card in the source names.',
+        body: 'The models learned from the recitations of quranstatic, the Quran Recitation Dataset, the Arabic Speech Commands Dataset and the noises of ESC-50. The checking engine contains part of OpenAI’s Whisper. The model card in the source names every reciter and source.',
       },
       type: {
         title: 'Type and icons',

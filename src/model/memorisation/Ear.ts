@@ -41,11 +41,12 @@ export interface Hearing extends Fit {
 
 /**
  * The log-odds by which the audio must speak against a word. They rise with the
- * model's misfit with this voice, and before a pause, where a voice fades.
+ * model's misfit with this voice; at the first word, before the model has
+ * settled to the room; and before a pause, where a voice fades.
  */
-export const NEEDED = {always: 6, perMisfit: 12, beforePause: 2.5};
+const NEEDED = {always: 7.5, perMisfit: 11, atFirst: 3, beforePause: 2.5};
 /** Sounds that make no word are believed only when heard this clearly. */
-const NON_WORD_CONFIDENCE = 0.89;
+const NON_WORD_CONFIDENCE = 0.96;
 /** What is assumed of a new voice, as if `words` had been heard, and the words that are remembered. */
 const MISFIT = {assumed: 0.3, words: 3, memory: 30, most: 1.5};
 /** How many frames beyond its own peaks a word's sounds may lie. */
@@ -133,6 +134,7 @@ export class Ear {
     const needed =
       NEEDED.always +
       NEEDED.perMisfit * this.misfit +
+      (this.words === MISFIT.words ? NEEDED.atFirst : 0) +
       (next ? 0 : NEEDED.beforePause);
     const heard =
       anotherWord(comparison, forms, needed) ??

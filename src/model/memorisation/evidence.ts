@@ -1,5 +1,6 @@
 /** Decides which of the model's disagreements with a word are the student's doing. All odds are logarithms. */
 import type {Frame} from '../audio/frame';
+import {ODDS} from '../following/likeness';
 import {
   BLANK,
   isVowel,
@@ -9,16 +10,28 @@ import {
 } from '../pronunciation';
 import {likeliestOf, type Comparison, type Departure} from './comparison';
 import {forceAlign} from './forcedAlignment';
-import {wordsLike} from './lexicon';
+import {wordsLike, type Match} from './lexicon';
+import {isOneLetterApart, similarity} from './similarity';
 
 /** The odds up to which a departure is put down to the model. It most often loses a sound or a length. */
 const ALLOWANCE = {usual: 2, slight: 6};
-/** The model misses sounds far more often than it invents them. */
-const UNHEARD = {weight: 0.4, perLostSound: 0.7};
-/** A common word is a likelier slip: this much for each unit of its count's logarithm, and at most. */
-const FREQUENCY = {weight: 0.5, most: 3.5};
-/** How far under the model's best guess a word may fit: to be a rival, and to be named as what was said. */
-const FIT = {rival: 14, named: 5};
+/** What a frame's odds are worth where the model errs most: it misses sounds, and mixes up close ones. */
+const WEIGHT = {unheard: 0.5, alike: 0.7};
+/** Sounds are close when one is heard for the other with more than these `ODDS`. */
+const ALIKE_ODDS = 0.15;
+/** What makes a word a likelier slip, before its sounds are weighed. */
+const SLIP = {
+  perLogCount: 0.4,
+  mostForCount: 2.7,
+  perSimilarity: 2.3,
+  oneLetter: 2.3,
+  perLostSound: -0.6,
+};
+const LIKELIEST_SLIP = SLIP.mostForCount + SLIP.perSimilarity + SLIP.oneLetter;
+/** A rival is tried in one form only, so it answers for just this share of its misfit. */
+const RIVAL_SHARE = 0.77;
+/** How far under the model's best guess a word may fit: to beat unknown speech, and to be named as what was said. */
+const FIT = {anySpeech: 14, named: 5};
 
 function sum(departures: Departure[], of: (each: Departure) => number): number {
   return departures.reduce((total, each) => total + of(each), 0);
@@ -99,48 +112,64 @@ export function mispronunciation(
     : null;
 }
 
+function weightOf(guess: Sound, due: Sound): number {
+  if (guess === BLANK) {
+    return WEIGHT.unheard;
+  }
+  return ODDS[guess][due] > ALIKE_ODDS ? WEIGHT.alike : 1;
+}
+
 function oddsAgainst(
   sounds: readonly Sound[],
   frames: readonly Frame[],
 ): number {
   const odds = forceAlign(sounds, frames)?.path.map((sound, at) => {
     const guess = likeliestOf(frames[at]);
-    const weight = guess === BLANK ? UNHEARD.weight : 1;
-    return weight * (frames[at].sounds[guess] - frames[at].sounds[sound]);
+    const heard = frames[at].sounds;
+    return weightOf(guess, sound) * (heard[guess] - heard[sound]);
   });
   return odds?.reduce((total, each) => total + each) ?? Infinity;
 }
 
+function oddsOfSlip({sounds, count}: Match, due: readonly Sound[]): number {
+  return (
+    Math.min(SLIP.mostForCount, SLIP.perLogCount * Math.log(count)) +
+    SLIP.perSimilarity * similarity(sounds, due) +
+    (isOneLetterApart(sounds, due) ? SLIP.oneLetter : 0) +
+    SLIP.perLostSound * Math.max(0, due.length - sounds.length)
+  );
+}
+
 /**
- * What was said, if another word of the Quran beats the form by `needed`. A
- * slip of memory mostly makes such a word, and a mishearing seldom does.
+ * What was said, if another word beats the form by `needed`. A slip of memory
+ * mostly makes a word of the Quran, and a mishearing seldom does.
  */
 export function anotherWord(
   comparison: Comparison,
   forms: readonly Form[],
   needed: number,
 ): Sound[] | null {
-  const {form, frames} = comparison;
+  const {form, frames, departures} = comparison;
   const against = oddsAgainst(form.sounds, frames);
-  const room = against + FREQUENCY.most - needed;
+  // However likely a slip is, it must also fit the audio better than the form.
+  const room = Math.min(against, against + LIKELIEST_SLIP - needed);
   if (room <= 0) {
     return null;
   }
   const allowed = forms.map(({sounds}) => outlineOf(sounds));
-  const [best] = wordsLike(frames, Math.min(FIT.rival, 2 * room))
+  const [best] = wordsLike(frames, Math.min(FIT.anySpeech, 2 * room))
     .filter(({sounds}) => !allowed.includes(outlineOf(sounds)))
-    .map(rival => ({
-      ...rival,
-      odds:
-        against -
-        oddsAgainst(rival.sounds, frames) +
-        Math.min(FREQUENCY.most, FREQUENCY.weight * Math.log(rival.count)) -
-        UNHEARD.perLostSound *
-          Math.max(0, form.sounds.length - rival.sounds.length),
-    }))
+    .map(rival => {
+      const misfit = oddsAgainst(rival.sounds, frames);
+      const odds = oddsOfSlip(rival, form.sounds) - RIVAL_SHARE * misfit;
+      return {...rival, misfit, odds};
+    })
+    .filter(({misfit}) => misfit < against)
     .sort((a, b) => b.odds - a.odds);
-  if (!best || best.odds <= needed) {
+  if (against + Math.max(best?.odds ?? -Infinity, -FIT.anySpeech) <= needed) {
     return null;
   }
-  return best.cost <= FIT.named ? best.sounds : mispronunciation(comparison, 0);
+  return best && best.cost <= FIT.named
+    ? best.sounds
+    : (mispronunciation(comparison, 0) ?? applied(form.sounds, departures));
 }

@@ -63,6 +63,19 @@ export function similarity(
   return (length - row[due.length]) / length;
 }
 
+/** Whether just one of several consonants is changed, whatever the vowels. */
+export function isOneLetterApart(
+  heard: readonly Sound[],
+  expected: readonly Sound[],
+): boolean {
+  const [said, due] = [unitsOf(heard), unitsOf(expected)];
+  return (
+    due.length > 1 &&
+    said.length === due.length &&
+    said.filter((unit, i) => unit.consonant !== due[i].consonant).length === 1
+  );
+}
+
 /** Names the difference when there is just one, and it is a letter or a vowel. */
 export function soleDifference(
   heard: readonly Sound[],

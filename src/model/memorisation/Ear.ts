@@ -39,6 +39,9 @@ export interface Hearing extends Fit {
   peaks: number;
 }
 
+/** The log-odds that stand against a word before it is heard. */
+export type Suspicion = (word: WordId) => number;
+
 /**
  * The log-odds by which the audio must speak against a word. They rise with the
  * model's misfit with this voice; at the first word, before the model has
@@ -57,11 +60,13 @@ const LONGEST_PREFIX = 2;
 /** Hears words on the tape, and learns how far to trust the model with this voice in this room. */
 export class Ear {
   private readonly tape: Tape;
+  private readonly suspicion: Suspicion;
   private misfit = MISFIT.assumed;
   private words = MISFIT.words;
 
-  constructor(tape: Tape) {
+  constructor(tape: Tape, suspicion: Suspicion = () => 0) {
     this.tape = tape;
+    this.suspicion = suspicion;
     lexicon();
   }
 
@@ -97,8 +102,7 @@ export class Ear {
     const loose = tape.soundsOf({from: earliest, to: own.from}).filter(isFirm);
     const said = [...loose.slice(-LONGEST_PREFIX), ...firm];
     const answered = {from: said[0]?.frame ?? own.from, to: own.to};
-    const forms = formsOf(word);
-    const form = forms.find(
+    const form = formsOf(word).find(
       ({sounds}) =>
         sounds.length === said.length &&
         sounds.every((sound, i) => sound === said[i].likeliest),
@@ -112,12 +116,12 @@ export class Ear {
           misfit: 0,
           cutShort: false,
         }
-      : this.weigh(forms, answered, earliest, confidence);
+      : this.weigh(word, answered, earliest, confidence);
     return {...fit, confidence, peaks: marked.length};
   }
 
   private weigh(
-    forms: readonly Form[],
+    word: WordId,
     own: Stretch,
     earliest: number,
     confidence: number,
@@ -129,13 +133,15 @@ export class Ear {
       from: earliest - 1,
       to: Math.min(own.to + REACH, (next?.frame ?? Infinity) + 1),
     });
+    const forms = formsOf(word);
     const comparison = compare(forms, this.framesOf(own, around));
     const {form, starts} = comparison;
     const needed =
       NEEDED.always +
       NEEDED.perMisfit * this.misfit +
       (this.words === MISFIT.words ? NEEDED.atFirst : 0) +
-      (next ? 0 : NEEDED.beforePause);
+      (next ? 0 : NEEDED.beforePause) -
+      this.suspicion(word);
     const heard =
       anotherWord(comparison, forms, needed) ??
       (confidence >= NON_WORD_CONFIDENCE

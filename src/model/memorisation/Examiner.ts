@@ -1,6 +1,7 @@
 import {framesIn, type Frame} from '../audio/frame';
 import type {WordId} from '../quran';
 import {Aligner} from './Aligner';
+import type {Suspicion} from './Ear';
 import {Judge} from './Judge';
 import {Marker} from './Marker';
 import {Marksheet, type Correcting} from './Marksheet';
@@ -14,6 +15,7 @@ interface Options {
   range: WordRange;
   strictness: Strictness;
   correcting?: Correcting;
+  suspicion?: Suspicion;
   /** Called for each attempt at a word of the range, repeats too. */
   onSaid?: OnSaid;
 }
@@ -35,12 +37,13 @@ export class Examiner {
     range,
     strictness,
     correcting = 'straightAway',
+    suspicion,
     onSaid,
   }: Options) {
     this.sheet = new Marksheet(range, correcting);
     this.aligner = new Aligner(range);
     this.said = new SaidWords(onSaid);
-    const judge = new Judge(this.tape, strictness);
+    const judge = new Judge(this.tape, strictness, suspicion);
     this.marker = new Marker(this.sheet, judge, this.said);
     this.fresh = new Preview(this.sheet, judge);
   }

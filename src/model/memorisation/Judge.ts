@@ -4,7 +4,7 @@ import {readingsOf} from '../following/readings';
 import {soundsBetween} from '../following/soundIndex';
 import {spell, usualReading} from '../pronunciation';
 import type {WordId} from '../quran';
-import {Ear, type Hearing} from './Ear';
+import {Ear, type Hearing, type Suspicion} from './Ear';
 import {forceAlign} from './forcedAlignment';
 import type {WordRange} from './range';
 import {INTERRUPTED, MATCHED, MISSED, UNCLEAR, type Verdict} from './result';
@@ -45,9 +45,9 @@ export class Judge {
   /** Where the last green word began. After a break the place is unsure until the next. */
   private sureAt = 0;
 
-  constructor(tape: Tape, strictness: Strictness) {
+  constructor(tape: Tape, strictness: Strictness, suspicion?: Suspicion) {
     this.tape = tape;
-    this.ear = new Ear(tape);
+    this.ear = new Ear(tape, suspicion);
     this.leastSimilarity = LEAST_SIMILARITY[strictness];
   }
 

@@ -1,5 +1,6 @@
 import {FRAME_SECONDS, type Frame} from '../audio/frame';
 import {TajweedListener} from '../tajweed/TajweedListener';
+import type {Suspicion} from './Ear';
 import {Examiner} from './Examiner';
 import type {Correcting} from './Marksheet';
 import {rangeOf} from './range';
@@ -13,11 +14,12 @@ export class Pass {
   readonly examiner: Examiner;
   private readonly tajweed: TajweedListener;
 
-  constructor(setup: PassSetup, correcting: Correcting) {
+  constructor(setup: PassSetup, correcting: Correcting, suspicion?: Suspicion) {
     this.examiner = new Examiner({
       range: rangeOf(setup),
       strictness: setup.strictness,
       correcting,
+      suspicion,
       onSaid: said => this.annotate(this.tajweed.said(said)),
     });
     this.tajweed = new TajweedListener(this.examiner.tape);

@@ -1,13 +1,31 @@
+import type {Suspicion} from './Ear';
 import {Pass, type PassSetup} from './Pass';
 import {isFixed, type WordResult} from './result';
 import {scoreOf} from './score';
 import type {Outcome, RecitationSession} from './session';
 
+/**
+ * The checker mishears less, so it needs less against any word. A red that it
+ * only has to confirm already has one model's evidence against it.
+ */
+const SUSPICION = {usual: 1, red: 6};
+
+export function suspicionAfter(first: readonly WordResult[]): Suspicion {
+  const reds = new Set(
+    first.filter(({status}) => status === 'red').map(({wordId}) => wordId),
+  );
+  return word => SUSPICION[reds.has(word) ? 'red' : 'usual'];
+}
+
 /** The checker's hearing of a recording. */
 export class SecondPass extends Pass {
-  constructor(session: PassSetup) {
+  constructor(session: PassSetup & Pick<Outcome, 'results'>) {
     // What was said while the page was blocked didn't count, and was said again later.
-    super(session, session.blockUntilCorrected ? 'anyTime' : 'straightAway');
+    super(
+      session,
+      session.blockUntilCorrected ? 'anyTime' : 'straightAway',
+      suspicionAfter(session.results),
+    );
   }
 }
 

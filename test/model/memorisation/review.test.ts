@@ -12,7 +12,8 @@ import {scoreOf} from '../../../src/model/memorisation/score';
 import {withSecondPass} from '../../../src/model/memorisation/SecondPass';
 import {recitationSessionSchema} from '../../../src/model/memorisation/session';
 import {WordRetry, withRetry} from '../../../src/model/memorisation/WordRetry';
-import {Script} from '../../standins/script';
+import {toSounds} from '../../../src/model/pronunciation';
+import {Script, frameOf} from '../../standins/script';
 import {Student, wordAt} from './student';
 
 const WRONG = 'ررaحIمu';
@@ -60,6 +61,20 @@ describe('the second pass', () => {
     expect(
       withSecondPass(lucky.session, lucky.checkedAs(withWrongThird())).score,
     ).toBe(75);
+  });
+
+  test('confirms a red on less evidence than it needs to make one', () => {
+    const [ya, ta] = toSounds('يت');
+    const doubtful = frameOf(ya, 0.95, 1);
+    doubtful.sounds[ta] = Math.log(0.04);
+    const heard = script().sounds('كaللAسaوفa');
+    heard.frames.push(doubtful);
+    heard.sounds('aعلaمUن').pause(1);
+    const scores = ['يaعلaمUن', 'تaعلaمUن'].map(said => {
+      const student = new Student('102:3').slips('102:3', {3: said});
+      return withSecondPass(student.session, student.checkedAs(heard)).score;
+    });
+    expect(scores).toEqual([67, 100]);
   });
 
   test('changes neither a hinted word nor a skipped one', () => {

@@ -108,7 +108,7 @@ export class Student extends Script {
 
   /** The second pass, had the checker heard the recording as this script. */
   checkedAs(script: Script) {
-    const pass = new SecondPass(this.begun);
+    const pass = new SecondPass(this.session);
     pass.hear(new Float32Array(), script.frames);
     return pass.finish();
   }

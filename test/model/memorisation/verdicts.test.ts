@@ -152,6 +152,16 @@ describe('the benefit of the doubt', () => {
     expect(student.page).toBe('GGRG');
   });
 
+  test.each([
+    ['another word one letter away', 'يaعلaمUن', 'GGR'],
+    ['a letter that makes no word', 'تaعلaظUن', 'GGG'],
+    ['sounds far from every word', 'تaعظiغuثUن', 'GGR'],
+  ])('heard at 0.9, %s', (_, said, page) => {
+    expect(
+      new Student('102:3').slips('102:3', {3: said}, {confidence: 0.9}).page,
+    ).toBe(page);
+  });
+
   test('a word left out between two heard ones is red', () => {
     const student = new Student('112:4').slips('112:4', {4: ''});
     expect(student.page).toBe('GGGRG');

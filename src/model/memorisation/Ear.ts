@@ -39,8 +39,8 @@ export interface Hearing extends Fit {
   peaks: number;
 }
 
-/** The log-odds that stand against a word before it is heard. */
-export type Suspicion = (word: WordId) => number;
+/** What an earlier pass heard in a word's place, in Arabic letters. */
+export type Suspicion = (word: WordId) => string | null;
 
 /**
  * The log-odds by which the audio must speak against a word. They rise with the
@@ -64,7 +64,7 @@ export class Ear {
   private misfit = MISFIT.assumed;
   private words = MISFIT.words;
 
-  constructor(tape: Tape, suspicion: Suspicion = () => 0) {
+  constructor(tape: Tape, suspicion: Suspicion = () => null) {
     this.tape = tape;
     this.suspicion = suspicion;
     lexicon();
@@ -140,10 +140,9 @@ export class Ear {
       NEEDED.always +
       NEEDED.perMisfit * this.misfit +
       (this.words === MISFIT.words ? NEEDED.atFirst : 0) +
-      (next ? 0 : NEEDED.beforePause) -
-      this.suspicion(word);
+      (next ? 0 : NEEDED.beforePause);
     const heard =
-      anotherWord(comparison, forms, needed) ??
+      anotherWord(comparison, forms, needed, this.suspicion(word)) ??
       (confidence >= NON_WORD_CONFIDENCE
         ? mispronunciation(comparison, needed)
         : null);

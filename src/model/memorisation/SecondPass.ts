@@ -4,17 +4,11 @@ import {isFixed, type WordResult} from './result';
 import {scoreOf} from './score';
 import type {Outcome, RecitationSession} from './session';
 
-/**
- * The checker mishears less, so it needs less against any word. A red that it
- * only has to confirm already has one model's evidence against it.
- */
-const SUSPICION = {usual: 1, red: 6};
-
+/** Two models seldom mishear a word as the same other word. */
 export function suspicionAfter(first: readonly WordResult[]): Suspicion {
-  const reds = new Set(
-    first.filter(({status}) => status === 'red').map(({wordId}) => wordId),
-  );
-  return word => SUSPICION[reds.has(word) ? 'red' : 'usual'];
+  const reds = first.filter(({status}) => status === 'red');
+  const slips = new Map(reds.map(({wordId, heard}) => [wordId, heard]));
+  return word => slips.get(word) ?? null;
 }
 
 /** The checker's hearing of a recording. */

@@ -4,6 +4,7 @@ import {ODDS} from '../following/likeness';
 import {
   BLANK,
   isVowel,
+  spell,
   toSymbols,
   type Form,
   type Sound,
@@ -26,6 +27,7 @@ const SLIP = {
   perSimilarity: 2.3,
   oneLetter: 2.3,
   perLostSound: -0.6,
+  heardBefore: 3,
 };
 const LIKELIEST_SLIP = SLIP.mostForCount + SLIP.perSimilarity + SLIP.oneLetter;
 /** A rival is tried in one form only, so it answers for just this share of its misfit. */
@@ -148,11 +150,13 @@ export function anotherWord(
   comparison: Comparison,
   forms: readonly Form[],
   needed: number,
+  heardBefore: string | null,
 ): Sound[] | null {
   const {form, frames, departures} = comparison;
   const against = oddsAgainst(form.sounds, frames);
+  const headStart = heardBefore ? SLIP.heardBefore : 0;
   // However likely a slip is, it must also fit the audio better than the form.
-  const room = Math.min(against, against + LIKELIEST_SLIP - needed);
+  const room = Math.min(against, against + LIKELIEST_SLIP + headStart - needed);
   if (room <= 0) {
     return null;
   }
@@ -161,7 +165,10 @@ export function anotherWord(
     .filter(({sounds}) => !allowed.includes(outlineOf(sounds)))
     .map(rival => {
       const misfit = oddsAgainst(rival.sounds, frames);
-      const odds = oddsOfSlip(rival, form.sounds) - RIVAL_SHARE * misfit;
+      const odds =
+        oddsOfSlip(rival, form.sounds) +
+        (spell(rival.sounds) === heardBefore ? headStart : 0) -
+        RIVAL_SHARE * misfit;
       return {...rival, misfit, odds};
     })
     .filter(({misfit}) => misfit < against)

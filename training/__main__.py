@@ -42,6 +42,10 @@ def _options() -> argparse.Namespace:
     return options
 
 
+def _latest(checkpoint: Path) -> Path:
+    return checkpoint if checkpoint.exists() else CHECKPOINTS / checkpoint.name
+
+
 def main() -> None:
     options = _options()
     data, checkpoints, weights = options.data, options.out or CHECKPOINTS, options.out or WEIGHTS
@@ -54,8 +58,8 @@ def main() -> None:
     device = "cuda" if torch.cuda.is_available() else "cpu"
 
     pronunciation = app_pronunciation(*data.glob("words.json"))
-    listener = Listener.load(CHECKPOINTS / "listener.pt").to(device)
-    checker = Checker.load(CHECKPOINTS / "checker.pt").to(device)
+    listener = Listener.load(_latest(checkpoints / "listener.pt")).to(device)
+    checker = Checker.load(_latest(checkpoints / "checker.pt")).to(device)
     prepare(data, listener, pronunciation, pool)
     if options.minutes > 0:
         schedule = Schedule(options.minutes, options.rate, options.threads)

@@ -1,6 +1,6 @@
 import {framesIn} from '../audio/frame';
 import type {History} from './History';
-import {ayahAround, surahAround} from './places';
+import {ayahAround, lastWordOf, surahAround} from './places';
 import {phraseOf} from './PrayerGraph';
 import type {Trail} from './Trail';
 import type {Transcript} from './Transcript';
@@ -28,12 +28,10 @@ export function jumpCost(
   history: History,
 ): number {
   const {place, last, runLength} = transcript;
-  const ayah = ayahAround(trail.firstWord);
-  const afterBasmala = last && phraseOf(last.node) === 'basmala';
-  const opening =
-    (trail.lacks > 0 ? JUMP.insideWord : 0) +
-    (ayah.firstWord === trail.firstWord ? JUMP.ayahOpening : 0) +
-    (ayah.number === 1 && afterBasmala ? JUMP.surahAfterBasmala : 0);
+  const opening = openingCost(
+    trail,
+    last !== undefined && phraseOf(last.node) === 'basmala',
+  );
   if (place !== null && Math.abs(trail.word - place) < NEARBY_WORDS) {
     return JUMP.nearby + opening;
   }
@@ -44,6 +42,27 @@ export function jumpCost(
     (isSearching ? JUMP.whileSearching : away) +
     opening +
     talk * JUMP.perSoundOfTalk
+  );
+}
+
+/** Ayahs rhyme, so a trail often reaches back, by chance, into the end of the one before. */
+function openingCost(
+  {firstWord, lacks, word}: Trail,
+  afterBasmala: boolean,
+): number {
+  const isRhyme =
+    lacks > 0 &&
+    firstWord < word &&
+    firstWord === lastWordOf(ayahAround(firstWord));
+  const first = Math.max(
+    isRhyme ? firstWord + 1 : firstWord,
+    surahAround(word).first,
+  );
+  const ayah = ayahAround(first);
+  return (
+    (first === firstWord && lacks > 0 ? JUMP.insideWord : 0) +
+    (first === ayah.firstWord ? JUMP.ayahOpening : 0) +
+    (ayah.number === 1 && afterBasmala ? JUMP.surahAfterBasmala : 0)
   );
 }
 

@@ -65,6 +65,15 @@ describe('finding the place', () => {
     },
   );
 
+  it.each(['40:1-3', '46:1-3', '62:1'])(
+    'waits after a basmala until %s differs from its twins',
+    passage => {
+      expect(follow(imam().say('basmala').recite(passage)).greens).toEqual(
+        wordsIn(passage),
+      );
+    },
+  );
+
   it('follows 1:2 at once, but makes a row only when 1:3 follows', () => {
     const prayer = follow(imam().takbirs(1).recite('1:2'));
     expect(prayer.greens).toEqual(wordsIn('1:2'));

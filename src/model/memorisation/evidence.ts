@@ -5,6 +5,7 @@ import {
   BLANK,
   isVowel,
   spell,
+  toSounds,
   toSymbols,
   type Form,
   type Sound,
@@ -16,8 +17,12 @@ import {isOneLetterApart, similarity} from './similarity';
 
 /** The odds up to which a departure is put down to the model. It most often loses a sound or a length. */
 const ALLOWANCE = {usual: 2, slight: 6};
-/** What a frame's odds are worth where the model errs most: it misses sounds, and mixes up close ones. */
-const WEIGHT = {unheard: 0.5, alike: 0.7};
+/**
+ * What a frame's odds are worth where the model errs most: it misses sounds,
+ * mixes up close ones, and has heard little of some rare letters.
+ */
+const WEIGHT = {unheard: 0.5, alike: 0.7, rare: 0.5};
+const RARE = toSounds('ظغث');
 /** Sounds are close when one is heard for the other with more than these `ODDS`. */
 const ALIKE_ODDS = 0.15;
 /** What makes a word a likelier slip, before its sounds are weighed. */
@@ -25,13 +30,13 @@ const SLIP = {
   perLogCount: 0.4,
   mostForCount: 2.7,
   perSimilarity: 2.3,
-  oneLetter: 2.3,
+  oneLetter: 3,
   perLostSound: -0.6,
   heardBefore: 3,
 };
 const LIKELIEST_SLIP = SLIP.mostForCount + SLIP.perSimilarity + SLIP.oneLetter;
 /** A rival is tried in one form only, so it answers for just this share of its misfit. */
-const RIVAL_SHARE = 0.77;
+const RIVAL_SHARE = 0.85;
 /** How far under the model's best guess a word may fit: to beat unknown speech, and to be named as what was said. */
 const FIT = {anySpeech: 14, named: 5};
 
@@ -117,6 +122,9 @@ export function mispronunciation(
 function weightOf(guess: Sound, due: Sound): number {
   if (guess === BLANK) {
     return WEIGHT.unheard;
+  }
+  if (RARE.includes(due)) {
+    return WEIGHT.rare;
   }
   return ODDS[guess][due] > ALIKE_ODDS ? WEIGHT.alike : 1;
 }

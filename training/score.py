@@ -73,7 +73,7 @@ def _summary(hear: Hear, trials: list[Trial]) -> str:
 def main() -> None:
     parser = argparse.ArgumentParser("python -m training.score", description=__doc__)
     parser.add_argument("recordings", type=Path, help="the folder with index.json")
-    parser.add_argument("--clips", type=int, default=60, help="of masters, and of amateurs")
+    parser.add_argument("--clips", type=int, default=100, help="of masters, and of amateurs")
     options = parser.parse_args()
     models = exported_models(WEIGHTS)
     recordings = _Recordings(options.recordings, app_pronunciation(), models["listener"])

@@ -5,7 +5,7 @@ import {scoreOf} from './score';
 import type {Outcome, RecitationSession} from './session';
 
 /** Two models seldom mishear a word as the same other word. */
-export function suspicionAfter(first: readonly WordResult[]): Suspicion {
+function suspicionAfter(first: readonly WordResult[]): Suspicion {
   const reds = first.filter(({status}) => status === 'red');
   const slips = new Map(reds.map(({wordId, heard}) => [wordId, heard]));
   return word => slips.get(word) ?? null;

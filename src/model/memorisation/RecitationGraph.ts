@@ -30,7 +30,7 @@ const COST = {
   aside: 5,
   phrase: 6,
   openingPhrase: 1,
-  ahead: [0, 3.5, 7.5, 9, 10, 11],
+  ahead: [0, 4.5, 7.5, 9, 10, 11],
   /** An aside in a word's place is a wrong word: one mistake, not two. */
   aheadOfAside: [0, 2, 4, 6, 7, 8],
   back: [4, 4, 4, 5, 6, 6.5, 7, 7, 7.5, 8],

@@ -61,7 +61,9 @@ def _align(folder: Path, listener: Listener, pronunciation: Pronunciation, pool:
         if len(recordings[name]) > _LONGEST_SECONDS * RATE:
             return Reading([], [], np.inf, np.inf)
         return align(
-            listener.hear(recordings[name].astype(np.float32) / 32768), keys_of(name), pronunciation
+            listener.hear((recordings[name] / 32768).astype(np.float32)),
+            keys_of(name),
+            pronunciation,
         )
 
     if known.keys() != recordings.keys():

@@ -14,6 +14,8 @@ interface Candidate {
 const SEEDS = 64;
 /** How far the best place must lead the second: about one clear consonant. */
 const LEAD = 4;
+/** A place that fits poorly must win by more: a better one may not have been proposed yet. */
+const DOUBT = {perMisfit: 0.7, most: 9};
 /** Sounds looked back over in one go, so that no step holds up the screen. */
 const MOST_WORK = 800;
 const KEPT = 40;
@@ -60,6 +62,14 @@ export class Locator {
       return null;
     }
     const {trail} = best;
+    const {history} = this;
+    const misfit = history.fullGain(trail.from, history.count) - trail.gain;
+    if (
+      worthOf(best) - history.score <
+      Math.min(DOUBT.most, DOUBT.perMisfit * misfit)
+    ) {
+      return null;
+    }
     const first = Math.max(
       trail.firstWord,
       FATIHA.opening,

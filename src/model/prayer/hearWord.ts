@@ -99,10 +99,10 @@ function rakahFor(night: Night, {word, unheard}: Recited): Night {
   // Some schools prostrate an ayah later than the mushaf's mark.
   const {id, sajda} = ayahAround(last.at.word);
   const wasProstration = sajda || getAyah(id - 1).sajda;
+  const goesStraightOn =
+    unheard < MISSED_BOW && Math.abs(word - last.at.word) < SAME_RUN;
   const wasLatecomer =
-    night.takbirs === 1 &&
-    unheard < MISSED_BOW &&
-    Math.abs(word - last.at.word) < SAME_RUN;
+    night.takbirs === 1 && (goesStraightOn || !hasSurah(last));
   return wasProstration || wasLatecomer
     ? {
         ...night,

@@ -74,6 +74,13 @@ describe("other voices and du'as", () => {
     ).toEqual(['67:1-4']);
   });
 
+  it('keeps al-Fatiha and its surah in one row, with a stray takbir between', () => {
+    const prayer = follow(imam().fatiha().takbirs(1).recite('112:2-4'));
+    expect(prayer.rows).toMatchObject([
+      {fatihaComplete: true, segments: [{surah: 112}]},
+    ]);
+  });
+
   it('goes on with a second imam, at another pace and less clearly heard', () => {
     const prayer = follow(imam().rakah('67:1-3'), '67:1');
     prayer.hear(

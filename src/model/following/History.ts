@@ -7,6 +7,8 @@ const FIRM = 0.4;
 export class History {
   count = 0;
   private readonly sounds: HeardSound[] = [];
+  /** A running total, before each sound. */
+  private readonly clarities = new Float64Array(KEPT);
   private readonly scores = new Float64Array(KEPT);
 
   /** The first sound that is still kept. */
@@ -20,7 +22,9 @@ export class History {
   }
 
   add(sound: HeardSound): void {
+    const clarity = this.clarities[this.count % KEPT] + sound.certainty ** 2;
     this.sounds[this.count++ % KEPT] = sound;
+    this.clarities[this.count % KEPT] = clarity;
   }
 
   at(index: number): HeardSound {
@@ -38,9 +42,12 @@ export class History {
 
   /** What a text that fitted these sounds perfectly would gain. */
   fullGain(from: number, to: number): number {
-    return this.sum(from, to, ({gains, likeliest}) =>
-      Math.max(0, gains[likeliest]),
-    );
+    let sum = 0;
+    for (let i = Math.max(from, this.oldest); i < to; i++) {
+      const {gains, likeliest} = this.sounds[i % KEPT];
+      sum += Math.max(0, gains[likeliest]);
+    }
+    return sum;
   }
 
   /** What the best path gained from the latest sounds. */
@@ -57,7 +64,8 @@ export class History {
 
   /** How many sounds these are worth: a sure one counts whole, and an unsure one for little. */
   clarity(from: number, to: number): number {
-    return this.sum(from, to, ({certainty}) => certainty * certainty);
+    const start = Math.min(to, Math.max(from, this.oldest));
+    return this.clarities[to % KEPT] - this.clarities[start % KEPT];
   }
 
   /** When these sounds were heard, leaving out faint ones if there are others. */
@@ -66,17 +74,5 @@ export class History {
       .filter(({certainty}) => certainty > FIRM)
       .map(({frame}) => frame);
     return firm.length > 0 ? firm : [this.at(from).frame];
-  }
-
-  private sum(
-    from: number,
-    to: number,
-    value: (sound: HeardSound) => number,
-  ): number {
-    let sum = 0;
-    for (let i = Math.max(from, this.oldest); i < to; i++) {
-      sum += value(this.sounds[i % KEPT]);
-    }
-    return sum;
   }
 }

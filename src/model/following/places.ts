@@ -1,5 +1,14 @@
 import {spokenWordCount} from '../pronunciation';
-import {ayahOfWord, getAyah, getSurah, type Ayah, type WordId} from '../quran';
+import {
+  SURAH_COUNT,
+  WORD_COUNT,
+  ayahOfWord,
+  getAyah,
+  getSurah,
+  partOf,
+  type Ayah,
+  type WordId,
+} from '../quran';
 
 export function ayahAround(word: WordId): Ayah {
   return getAyah(ayahOfWord(word));
@@ -9,13 +18,18 @@ export function lastWordOf(ayah: Ayah): WordId {
   return ayah.firstWord + ayah.wordCount - 1;
 }
 
+const SURAH_STARTS = [
+  ...Array.from(
+    {length: SURAH_COUNT},
+    (_, i) => getAyah(getSurah(i + 1).firstAyah).firstWord,
+  ),
+  WORD_COUNT,
+];
+
 /** The first and last word of the word's surah. */
 export function surahAround(word: WordId): {first: WordId; last: WordId} {
-  const {firstAyah, ayahCount} = getSurah(ayahAround(word).surah);
-  return {
-    first: getAyah(firstAyah).firstWord,
-    last: lastWordOf(getAyah(firstAyah + ayahCount - 1)),
-  };
+  const surah = partOf(SURAH_STARTS, word);
+  return {first: SURAH_STARTS[surah], last: SURAH_STARTS[surah + 1] - 1};
 }
 
 /** Al-Fatiha's words. Its basmala locates nothing, so it is known by `opening`, 1:2. */

@@ -2,10 +2,8 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {availableParallelism} from 'node:os';
 import {resolve} from 'node:path';
-import {accountOf} from './account';
-import {hearFiles} from '../../scripts/hearing';
+import {bundled} from '../bundled';
 import {readJobs, type Job} from './jobs';
-import {replayPrayer} from './prayer';
 import type {Answer} from './worker';
 
 const USAGE = `Runs recordings through the app's own listener and rules, without a screen.
@@ -13,13 +11,15 @@ const USAGE = `Runs recordings through the app's own listener and rules, without
   npm run replay -- FILE…       an account of the recordings, played in a row
   npm run replay -- JOBS.json   one line of JSON for each job (docs/following.md)`;
 
+const WITHOUT_TSX = {execArgv: []};
+
 function fail(message: string): void {
   console.error(message);
   process.exitCode = 1;
 }
 
-async function work(queue: Iterable<Job>): Promise<void> {
-  const worker = fork(resolve(__dirname, 'worker.ts'));
+async function work(program: string, queue: Iterable<Job>): Promise<void> {
+  const worker = fork(program, WITHOUT_TSX);
   worker.on('exit', code => code !== 0 && fail('A replay worker crashed.'));
   for (const job of queue) {
     worker.send(job);
@@ -40,11 +40,14 @@ async function main(args: string[]): Promise<void> {
     fail(USAGE);
   } else if (/\.json$/i.test(files[0])) {
     const jobs = files.flatMap(readJobs);
+    const program = bundled(resolve(__dirname, 'worker.ts'));
     const queue = jobs.values();
     const length = Math.min(jobs.length, availableParallelism());
-    await Promise.all(Array.from({length}, () => work(queue)));
+    await Promise.all(Array.from({length}, () => work(program, queue)));
   } else {
-    console.log(accountOf(await replayPrayer(hearFiles(files), null)));
+    const program = bundled(resolve(__dirname, 'narrator.ts'));
+    const [code] = await once(fork(program, files, WITHOUT_TSX), 'exit');
+    process.exitCode = code ?? 1;
   }
 }
 

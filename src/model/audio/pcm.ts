@@ -1,14 +1,16 @@
 /** 16-bit PCM. Typed arrays are little-endian on every processor that the app runs on. */
 export const BYTES_PER_SAMPLE = 2;
 
-const FULL_SCALE = 32767;
+const FULL_SCALE = 32768;
+const LOUDEST = 1 - 1 / FULL_SCALE;
 
 export function toPcm(samples: Float32Array): Uint8Array {
   const count = samples.length;
   const pcm = new Int16Array(count);
   for (let i = 0; i < count; i++) {
     const sample = samples[i];
-    pcm[i] = (sample > 1 ? 1 : sample < -1 ? -1 : sample) * FULL_SCALE;
+    pcm[i] =
+      (sample > LOUDEST ? LOUDEST : sample < -1 ? -1 : sample) * FULL_SCALE;
   }
   return new Uint8Array(pcm.buffer);
 }

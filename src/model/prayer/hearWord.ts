@@ -1,6 +1,6 @@
 /** Tells recitation from a du'a that quotes the Quran, and finds the rak'ah that it belongs to. */
 import {FATIHA, ayahAround, wordsFrom} from '../following/places';
-import {ayahOfWord, getAyah} from '../quran';
+import {ayahOfWord, getAyah, type WordId} from '../quran';
 import {follow, redAyahs, type Recited} from './course';
 import {
   NEW_NIGHT,
@@ -41,7 +41,7 @@ export function hearWord(night: Night, recited: Recited): NightStep {
     ? inFatiha(night, run)
     : inSurah(night, run);
   if (counts) {
-    const step = recite(rakahFor(night, run[0]), run);
+    const step = recite(rakahFor(night, run[0].word), run);
     return shows && goesOn ? {...step, followed: fresh} : step;
   }
   const held = {...night, held: run, phrase: null};
@@ -88,7 +88,7 @@ function inSurah(night: Night, run: Recited[]): Standing {
   };
 }
 
-function rakahFor(night: Night, {word, unheard}: Recited): Night {
+function rakahFor(night: Night, word: WordId): Night {
   if (isFatiha(word)) {
     return hasSurah(night.course) ? closeRakah(night) : night;
   }
@@ -99,11 +99,7 @@ function rakahFor(night: Night, {word, unheard}: Recited): Night {
   // Some schools prostrate an ayah later than the mushaf's mark.
   const {id, sajda} = ayahAround(last.at.word);
   const wasProstration = sajda || getAyah(id - 1).sajda;
-  const goesStraightOn =
-    unheard < MISSED_BOW && Math.abs(word - last.at.word) < SAME_RUN;
-  const wasLatecomer =
-    night.takbirs === 1 && (goesStraightOn || !hasSurah(last));
-  return wasProstration || wasLatecomer
+  return wasProstration
     ? {
         ...night,
         closed: night.closed.slice(0, -1),

@@ -1,7 +1,6 @@
 import {FATIHA, ayahAround} from '../following/places';
 import {
   AYAH_COUNT,
-  ayahId,
   ayahOfWord,
   getAyah,
   type AyahId,
@@ -56,9 +55,7 @@ export function khatmaMove(
     .filter(({from, due}) => due > from)
     .sort((a, b) => b.words - a.words);
   const running = own.due > start ? own : longest;
-  // Witr often ends with the last three surahs, and that completes nobody's khatma.
-  const isWitr = running !== own && running?.from >= ayahId(112, 1);
-  if (!running || running.due === start || isWitr) {
+  if (!running || running.due === start) {
     return null;
   }
   return {

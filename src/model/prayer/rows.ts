@@ -57,13 +57,18 @@ export function passedOver(
   }
   const from = lastAyahOf(before[before.length - 1]) + 1;
   const [{first, unheard}] = resumed;
-  const start = ayahAround(first);
-  const isPassedOver =
-    start.id > from &&
-    start.id - from <= LONGEST_SKIP &&
-    start.surah === getAyah(from).surah &&
-    soundsBetween(getAyah(from).firstWord, first) > unheard;
-  return isPassedOver ? {from, to: start.id - 1} : null;
+  const to = ayahOfWord(first) - 1;
+  if (to < from || to - from >= LONGEST_SKIP) {
+    return null;
+  }
+  const {surah, number, firstWord} = getAyah(from);
+  // Whoever has finished a surah may open any other.
+  const wasDue =
+    surah === ayahAround(first).surah ||
+    (surah === getAyah(to).surah && number > 1);
+  return wasDue && soundsBetween(firstWord, first) > unheard
+    ? {from, to}
+    : null;
 }
 
 function holds({spans}: Course, ayah: AyahId): boolean {

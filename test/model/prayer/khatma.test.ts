@@ -40,7 +40,7 @@ describe('the khatma', () => {
       .salam()
       .rakah('2:23-24', '67:5')
       .salam()
-      .rakah('112:1-4');
+      .rakah('112:1-4', '113:1-5', '114:1-6');
     expect(moveOf(night, '2:23')).toEqual(to(2, 25));
   });
 
@@ -60,6 +60,13 @@ describe('the khatma', () => {
     expect(moveOf(night, '2:23')).toEqual({
       ...to(3, 18),
       jumpedTo: ayahId(3, 10),
+    });
+  });
+
+  it("follows a session's only passage, wherever that is", () => {
+    expect(moveOf(imam().rakah('112:1-4'), '2:23')).toEqual({
+      ...to(113, 1),
+      jumpedTo: ayahId(112, 1),
     });
   });
 

@@ -106,6 +106,15 @@ describe("rak'ahs", () => {
     expect(prayer.spans).toEqual(['87:1-19', '88:1-26']);
   });
 
+  it("opens a rak'ah at the first takbir after recitation, though no Fatiha follows", () => {
+    const script = imam().fatiha().recite('67:1-2').say('takbir');
+    expect(follow(script.recite('67:3-4')).spans).toEqual(['67:1-2', '67:3-4']);
+    expect(follow(imam().fatiha().takbirs(1).recite('112:1-4')).spans).toEqual([
+      '',
+      '112:1-4',
+    ]);
+  });
+
   it("goes on with the rak'ah after a prostration of recitation", () => {
     const prayer = follow(
       imam().fatiha().recite('32:13-15').takbirs(2).recite('32:16-17').rise(),

@@ -260,6 +260,15 @@ describe('never red', () => {
     expect(prayer.spans).toEqual(['67:1-6']);
   });
 
+  it("names a surah's last ayahs as passed over, and never a whole surah", () => {
+    const passed = (stop: string, resumed: string) =>
+      follow(imam().rakah(stop).rakah(resumed)).rows[1].passedOver;
+    expect(passed('66:9-10', '67:1-2')).toEqual([
+      {surah: 66, fromAyah: 11, toAyah: 12},
+    ]);
+    expect(passed('107:1-7', '109:1-6')).toEqual([]);
+  });
+
   it("names up to three ayahs passed over since the last rak'ah", () => {
     const prayer = follow(
       imam().rakah('67:1-2').takbirs(1).fatiha().recite('67:5'),

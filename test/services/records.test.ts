@@ -66,7 +66,15 @@ test('a night is named by its longest passage, not by isha or witr', () => {
     '4:32-40',
     '112:1-4 113:1-5',
   ]);
-  expect(mainPassage(rakahs)).toEqual(segment('4:24-40'));
+  expect(mainPassage(rakahs)).toEqual({passage: segment('4:24-40')});
+});
+
+test('a passage runs on across surahs', () => {
+  const {rakahs} = aPrayer('p', ['7:204-206 8:1-2', '8:3-6', '94:1-8']);
+  expect(mainPassage(rakahs)).toEqual({
+    passage: segment('7:204-206'),
+    until: {surah: 8, ayah: 6},
+  });
 });
 
 test('launch waits for the newest entries only, and mistakes are listed without opening a session', async () => {

@@ -26,6 +26,10 @@ function resultsFitRange(session: Passage & {results: WordResult[]}): boolean {
   );
 }
 
+export const placeSchema = z
+  .object({surah: z.int(), ayah: z.int()})
+  .refine(({surah, ayah}) => isAyah(surah, ayah));
+
 export const recitationSetupSchema = z.object(setup).refine(isRange);
 
 export const recitationSessionSchema = z
@@ -41,10 +45,7 @@ export const recitationSessionSchema = z
     results: z.array(wordResultSchema),
     score: z.number().nullable(),
     /** The last passage outside the range that the student went to. */
-    elsewhere: z
-      .object({surah: z.int(), ayah: z.int()})
-      .refine(({surah, ayah}) => isAyah(surah, ayah))
-      .nullable(),
+    elsewhere: placeSchema.nullable(),
     /** The second pass has been merged in. */
     checked: z.boolean(),
     /** The app was killed while listening, and this is what had been saved. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {mistakenWords} from '../memorisation/mistakes';
-import type {RecitationSession} from '../memorisation/session';
+import {placeSchema, type RecitationSession} from '../memorisation/session';
 import {segmentSchema} from '../prayer/rakah';
 import {WORD_COUNT} from '../quran';
 import {mainPassage} from './passages';
@@ -31,6 +31,8 @@ export const entrySchema = z.discriminatedUnion('kind', [
     ...common,
     kind: z.literal('prayer'),
     passage: passageSchema.nullable(),
+    /** Where the passage ends, when that is in a later surah. */
+    until: placeSchema.optional(),
     rakahs: z.int(),
   }),
   z.object({
@@ -55,7 +57,7 @@ export function entryOf(session: Session): Entry {
       id,
       startedAt,
       kind: 'prayer',
-      passage: mainPassage(rakahs),
+      ...mainPassage(rakahs),
       rakahs: rakahs.length,
     };
   }

@@ -16,6 +16,8 @@ interface FollowingPageProps extends PageMarkings {
   page: number;
   /** The word whose line stays in view in landscape. */
   focus?: WordId | null;
+  /** How much of its foot lies under something else. */
+  covered?: number;
   /** Pages to draw ahead, besides the next. */
   upcoming?: readonly number[];
 }

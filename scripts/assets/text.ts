@@ -39,7 +39,8 @@ async function describeStructure(pages: SourceAyah[][]): Promise<object> {
     juzFirstAyahs: JuzList.slice(1).map(ayah => ayah - 1),
     sajdaAyahs: SajdaList.map(ayah => ayah - 1),
     surahs: surahNames.map(([nameEn, meaningEn, vowelled], index) => ({
-      nameAr: vowelled.replace(VOWEL_MARKS, ''),
+      // Out of its heading a name is no longer in the genitive: سبإ becomes سبأ.
+      nameAr: vowelled.replace(VOWEL_MARKS, '').replace(/إ$/, 'أ'),
       nameEn,
       meaningEn,
       title: `سُورَةُ ${vowelled}`,

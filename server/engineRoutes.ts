@@ -1,9 +1,8 @@
 import {createHash} from 'node:crypto';
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
-import {basename, dirname} from 'node:path';
 import {pipeline} from 'node:stream/promises';
-import fastifyStatic from '@fastify/static';
+import send from '@fastify/send';
 import type {FastifyInstance} from 'fastify';
 import type {EngineRelease} from '../src/ports/EngineSource';
 import {LIMITS} from './limits';
@@ -43,7 +42,6 @@ export async function engineRoutes(
   await release().catch(() =>
     app.log.warn(`The engine file ${file} can't be read.`),
   );
-  await app.register(fastifyStatic, {serve: false});
 
   app.get('/engine', release);
 
@@ -58,7 +56,11 @@ export async function engineRoutes(
           "sha256 isn't the current engine's. GET /engine names that.",
         );
       }
-      return reply.sendFile(basename(file), dirname(file));
+      const {statusCode, headers, stream} = await send(
+        request.raw,
+        encodeURIComponent(file),
+      );
+      return reply.code(statusCode).headers(headers).send(stream);
     },
   );
 }

@@ -1,6 +1,6 @@
 import {createReadStream, createWriteStream} from 'node:fs';
 import {appendFile, mkdir, readdir, stat, writeFile} from 'node:fs/promises';
-import {dirname, join} from 'node:path';
+import {dirname, join, resolve} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {SAMPLE_RATE} from '../src/model/audio/frame';
 import {BYTES_PER_SAMPLE} from '../src/model/audio/pcm';
@@ -26,6 +26,17 @@ async function readRows(databaseUrl: string): Promise<Row[]> {
   return rows;
 }
 
+async function makeEmptyFolder(path: string): Promise<void> {
+  await mkdir(path, {recursive: true, mode: 0o750}).catch(cause => {
+    throw new Error(`${path} can't be made a folder (${cause.code}).`, {cause});
+  });
+  if ((await readdir(path)).length > 0) {
+    throw new Error(
+      `${path} must be empty, so that no recording outlives its deletion there.`,
+    );
+  }
+}
+
 /** Writes the recording, and gives its line of the manifest. */
 async function exportRecording(
   row: Row,
@@ -44,8 +55,8 @@ async function exportRecording(
 }
 
 runCommand(async () => {
-  const [target, ...extra] = process.argv.slice(2);
-  if (!target || target.startsWith('-') || extra.length > 0) {
+  const [typed, ...extra] = process.argv.slice(2);
+  if (!typed || typed.startsWith('-') || extra.length > 0) {
     throw new Error('Usage: npm run server:export -- FOLDER');
   }
   const settings = readSettings(process.env);
@@ -53,12 +64,9 @@ runCommand(async () => {
   await folder.check();
   const rows = await readRows(settings.databaseUrl);
 
-  await mkdir(target, {recursive: true, mode: 0o750});
-  if ((await readdir(target)).length > 0) {
-    throw new Error(
-      `${target} must be empty, so that no recording outlives its deletion there.`,
-    );
-  }
+  // npm runs a script in the project's root, where recordings mustn't land by accident.
+  const target = resolve(process.env.INIT_CWD ?? '.', typed);
+  await makeEmptyFolder(target);
   const manifest = join(target, 'manifest.jsonl');
   await writeFile(manifest, '');
   let exported = 0;

@@ -72,7 +72,7 @@ function answerError(
 /** A server without routes: its log, limits and way of answering errors. */
 export async function createHttp(options: {
   logLevel: 'info' | 'warn';
-  trustProxy?: string;
+  trustProxy?: string[];
 }): Promise<FastifyInstance> {
   const app = Fastify({
     logger: {level: options.logLevel, serializers},

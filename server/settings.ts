@@ -13,12 +13,27 @@ export interface Settings {
   port: number;
   engineFile: string;
   /** The proxies whose X-Forwarded-For is believed. */
-  trustProxy?: string;
+  trustProxy?: string[];
 }
 
 const DATABASE =
   "must be PostgreSQL's address, such as postgres://user:password@localhost/masma";
 const PORT = 'must be a number from 0 to 65535';
+
+const PROXIES =
+  "must be the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8";
+
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const proxies = z
+  .string()
+  .transform(list => list.split(/[\s,]+/).filter(Boolean))
+  .refine(list => z.array(proxy).safeParse(list).success, PROXIES);
 
 const schema = z.object({
   DATABASE_URL: z.string(DATABASE).regex(/^postgres(ql)?:\/\//, DATABASE),
@@ -31,7 +46,7 @@ const schema = z.object({
     .max(65535, PORT)
     .default(8080),
   ENGINE_FILE: z.string().default(DEFAULT_ENGINE_FILE),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
 });
 
 /** Throws an error that names each variable that is missing or wrong. */

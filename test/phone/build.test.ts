@@ -92,7 +92,7 @@ it('tells the code that ships from the code that must not', () => {
     'dev/main.tsx',
     'test/standins/script.ts',
     'server/main.ts',
-    'node_modules/@fastify/static/index.js',
+    'node_modules/@fastify/send/index.js',
     'node_modules/onnxruntime-node/dist/index.js',
   ];
   expect(findStrays([...shipped, ...strays])).toEqual(strays);

@@ -23,9 +23,9 @@ afterAll(() => site.destroy());
 
 describe('npm run server', () => {
   it('names each setting that is missing or wrong', () => {
-    expect(() => readSettings({DATABASE_URL: '', PORT: 'http'})).toThrow(
-      /^DATABASE_URL .*\nUPLOAD_DIR .*\nPORT .*$/,
-    );
+    expect(() =>
+      readSettings({DATABASE_URL: '', PORT: 'http', TRUST_PROXY: 'true'}),
+    ).toThrow(/^DATABASE_URL .*\nUPLOAD_DIR .*\nPORT .*\nTRUST_PROXY .*$/);
   });
 
   it('listens on this machine alone unless it is told otherwise', () => {
@@ -33,12 +33,14 @@ describe('npm run server', () => {
       DATABASE_URL: ' postgresql://db/masma\r',
       UPLOAD_DIR: '/audio/',
       PORT: '',
+      TRUST_PROXY: '::1, 10.0.0.0/8,',
     });
     expect(settings).toMatchObject({
       databaseUrl: 'postgresql://db/masma',
       uploadDir: '/audio',
       host: '127.0.0.1',
       port: 8080,
+      trustProxy: ['::1', '10.0.0.0/8'],
     });
   });
 
@@ -66,7 +68,7 @@ describe('npm run server', () => {
 
 describe("release 1.0.0's data", () => {
   const runExport = (name: string) =>
-    site.run(['server/export.ts', join(site.folder, name)]);
+    site.run(['server/export.ts', name], {INIT_CWD: site.folder});
   const readExport = (...path: string[]) =>
     readFileSync(join(site.folder, ...path));
   const manifestOf = (name: string) =>
@@ -114,6 +116,10 @@ describe("release 1.0.0's data", () => {
     expect(await runExport('out')).toEqual({
       exitCode: 1,
       output: expect.stringContaining('must be empty'),
+    });
+    expect(await runExport('out/manifest.jsonl')).toEqual({
+      exitCode: 1,
+      output: expect.stringContaining("can't be made a folder"),
     });
     expect(manifestOf('out')).toHaveLength(2);
   });

@@ -64,9 +64,9 @@ export class Instance extends Command {
 
 /** What an operator sets up: a database, a folder and an engine file, with instances on them. */
 export class Site {
-  readonly folder = mkdtempSync(join(tmpdir(), 'masma-site-'));
+  readonly folder = mkdtempSync(join(tmpdir(), 'masma موقع 100% '));
   readonly uploadDir = join(this.folder, 'uploads');
-  readonly engineFile = join(this.folder, 'engine.onnx');
+  readonly engineFile = join(this.folder, 'محرك #1.onnx');
   readonly database: TestDatabase;
   private readonly commands: Command[] = [];
 

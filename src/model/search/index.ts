@@ -1,6 +1,7 @@
 /** The Index's one search box: a surah's name in either language, a page, a juz or an ayah. */
 import {
   ayahId,
+  getAyah,
   getJuz,
   getPageOutline,
   getSurah,
@@ -13,7 +14,7 @@ import {
   type Surah,
 } from '../quran';
 import {createNameFinder, type NameMatch} from './names';
-import {JUZ_NAMES, OTHER_SURAH_NAMES} from './otherNames';
+import {AYAT_AL_KURSI, JUZ_NAMES, OTHER_SURAH_NAMES} from './otherNames';
 import {parseQuery, type Query, type Unit} from './query';
 
 export {MAX_QUERY_LENGTH, type Unit} from './query';
@@ -55,13 +56,14 @@ function namesOfSurah(number: number): string[] {
   return [nameEn, nameAr, meaningEn, ...(OTHER_SURAH_NAMES[number] ?? [])];
 }
 
-type Finders = Record<Unit, (name: string) => NameMatch[]>;
+type Finders = Record<Place['kind'], (name: string) => NameMatch[]>;
 let finders: Finders | undefined;
 
 /** Made when a search box first appears, blank, and so neither at launch nor on the first keystroke. */
 function prepareFinders(): Finders {
   finders ??= {
     page: () => [],
+    ayah: createNameFinder([AYAT_AL_KURSI.names]),
     juz: createNameFinder(JUZ_NAMES),
     surah: createNameFinder(numbersOf('surah').map(namesOfSurah)),
   };
@@ -91,26 +93,44 @@ function byNumbers({unit, numbers}: Query): Place[] {
   }
 }
 
-function byName({unit, name, numbers}: Query, find: Finders): Place[] {
+const isWhole = (match: NameMatch): boolean => match.whole;
+
+function byName({unit, name}: Query, find: Finders): Place[] {
   const kind = unit ?? 'surah';
-  const matches = find[kind](name);
-  if (numbers.length === 0) {
-    const namedJuz = unit ? [] : find.juz(name).filter(match => match.whole);
-    return [
-      ...matches.map(({number}) => placeOf(kind, number)),
-      ...namedJuz.map(({number}) => placeOf('juz', number)),
-    ];
+  const places = find[kind](name).map(({number}) => placeOf(kind, number));
+  if (unit) {
+    return places;
   }
-  if (kind !== 'surah' || numbers.length > 2) {
+  const {surah, ayah} = AYAT_AL_KURSI;
+  return [
+    ...(find.ayah(name).some(isWhole) ? ayahIn([surah], ayah) : []),
+    ...places,
+    ...find
+      .juz(name)
+      .filter(isWhole)
+      .map(({number}) => placeOf('juz', number)),
+  ];
+}
+
+/** "al-baqarah 255", "al-baqarah 2:255" as other apps share it, or "2. al-baqarah" as lists do. */
+function byNameAndNumbers(query: Query, find: Finders): Place[] {
+  const {unit = 'surah', name, numbers, numberLeads} = query;
+  if (unit !== 'surah' || numbers.length > 2) {
     return [];
   }
-  // "al-baqarah 255", or "al-baqarah 2:255" as other apps share it.
-  const surahs = matches
-    .filter(({number, whole}) =>
-      numbers.length === 2 ? number === numbers[0] : whole === matches[0].whole,
-    )
-    .map(({number}) => number);
-  return ayahIn(surahs, numbers[numbers.length - 1]);
+  const [first, second] = numbers;
+  const matches = find.surah(name);
+  const numbered = matches.some(({number}) => number === first) ? [first] : [];
+  if (numbers.length === 2) {
+    return ayahIn(numbered, second);
+  }
+  const closest = matches.filter(({whole}) => whole === matches[0].whole);
+  const ayahs = ayahIn(
+    closest.map(({number}) => number),
+    first,
+  );
+  const surahs = numbered.map(number => placeOf('surah', number));
+  return numberLeads ? [...surahs, ...ayahs] : [...ayahs, ...surahs];
 }
 
 /** The places that the text can mean, the likeliest first. */
@@ -120,12 +140,18 @@ export function search(text: string): Place[] {
   if (!query) {
     return [];
   }
-  return query.name ? byName(query, find) : byNumbers(query);
+  if (!query.name) {
+    return byNumbers(query);
+  }
+  return query.numbers.length > 0
+    ? byNameAndNumbers(query, find)
+    : byName(query, find);
 }
 
 /** For a picker: the surahs that a name or a number can mean, or all of them while nothing is typed. */
 export function searchSurahs(text: string): Surah[] {
-  return search(text.trim() || 'surah').flatMap(place =>
-    place.kind === 'surah' ? [getSurah(place.number)] : [],
-  );
+  const surahs = search(text.trim() || 'surah')
+    .filter(({kind}) => kind === 'surah' || kind === 'ayah')
+    .map(({ayah}) => getAyah(ayah).surah);
+  return [...new Set(surahs)].map(getSurah);
 }

@@ -1,6 +1,6 @@
 /** Names by which some surahs are also known, and spellings too far from ours to be found by sound. */
 export const OTHER_SURAH_NAMES: Record<number, string[] | undefined> = {
-  1: ['Al-Hamd', 'الحمد', 'أم الكتاب'],
+  1: ['Al-Hamd', 'الحمد', 'أم الكتاب', 'فاتحة الكتاب'],
   9: ["Bara'ah", 'براءة'],
   17: ["Bani Isra'il", 'بني إسرائيل'],
   36: ['ياسين', 'يسين'],
@@ -8,7 +8,9 @@ export const OTHER_SURAH_NAMES: Record<number, string[] | undefined> = {
   40: ["Al-Mu'min", 'المؤمن'],
   41: ['Ha-Mim Sajdah', 'حم السجدة'],
   47: ['Al-Qital', 'القتال'],
+  48: ['Al-Fatah'],
   50: ['قاف'],
+  62: ["Al-Jum'a"],
   67: ['Tabarak', 'تبارك'],
   68: ['Nun', 'نون'],
   76: ['Ad-Dahr', 'الدهر'],
@@ -17,8 +19,15 @@ export const OTHER_SURAH_NAMES: Record<number, string[] | undefined> = {
   94: ['Al-Inshirah', 'Alam Nashrah', 'الانشراح', 'ألم نشرح'],
   96: ['Iqra', 'اقرأ'],
   99: ['Az-Zilzal', 'الزلزال'],
+  103: ['Al-Asar'],
   111: ['Al-Lahab', 'Tabbat', 'اللهب', 'تبت'],
   112: ['At-Tawhid', 'التوحيد'],
+};
+
+export const AYAT_AL_KURSI = {
+  surah: 2,
+  ayah: 255,
+  names: ['Ayat al-Kursi', 'Ayatul Kursi', 'Al-Kursi', 'آية الكرسي', 'الكرسي'],
 };
 
 /** Each juz by its opening words, as schools call it, and as this edition begins it where that differs. */

@@ -5,11 +5,13 @@ const apply = (rules: Rules, text: string): string =>
   rules.reduce((result, [from, to]) => result.replace(from, to), text);
 
 const TYPING: Rules = [
-  // Accents, vowel marks, hamzas, tatweel, and the unseen marks of direction that come with pasted text.
+  // Accents, vowel marks, hamzas and tatweel.
   [
-    /[\u0300-\u036f\u061c\u0621\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g,
+    /[\u0300-\u036f\u0610-\u061a\u0621\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u08d3-\u08ff]/g,
     '',
   ],
+  // The unseen marks that come with pasted text.
+  [/[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g, ''],
   [/['"`‘’“”«»ʻʼʾʿ]/g, ''],
   [/[\u2010-\u2015\u2212_]/g, '-'],
   [/ٱ/g, 'ا'],

@@ -21,15 +21,19 @@ eachInput({
     '604|٦٠٤|۶۰۴| 604 |page 604|p.604|صفحة ٦٠٤|P604|pg. 604|Page #604|page no. 604|604.|ص ٦٠٤|الصفحة رقم 604|\u200f٦٠٤\u200e|６０４',
   'juz 30':
     "juz 30|Juz' 30|Juz’ 30|juzʾ30|جزء ٣٠|الجزء 30|para 30|30th juz|جزء عم|جزء عمّ|الجزء الثلاثون|الجزء الثلاثين",
-  'surah 18': 'surah 18|سورة ١٨|chapter 18',
+  'surah 18':
+    'surah 18|سورة ١٨|chapter 18|{الكهف}|الكهف 🌙|kahf ❤️|الكهف؟|ka\u00adhf\u2060|suratulkahf|سورةالكهف',
+  'surah 47': 'محمد ﷺ',
+  'surah 67': '67-Al-Mulk|Al-Mulk (67)|سورة ٦٧ الملك',
+  'ayah 67:1': 'Al-Mulk 1–30|الملك ١-٥|67:1 - 5',
   'ayah 2:255':
-    '2:255|٢:٢٥٥|2 : 255|baqarah 255|Al-Baqarah 2:255|البقرة آية ٢٥٥|surah 2 verse 255',
+    '2:255|٢:٢٥٥|2 : 255|baqarah 255|Al-Baqarah 2:255|البقرة آية ٢٥٥|surah 2 verse 255|[البقرة: ٢٥٥]|﴿البقرة: ٢٥٥﴾|Q2:255|Qur’an 2:255-257|آية الكرسي|ayatul kursi',
 })('%j is just %s', (input, place) => {
   expect(found(input)).toEqual([place]);
 });
 
 eachInput({
-  'juz 30': "juz amma|Juz 'Amma|amma para",
+  'juz 30': "juz amma|Juz 'Amma|amma para|جزءعم",
   'juz 29': 'juz tabarak|جزء تبارك|الجزء التاسع والعشرون',
   'juz 2': 'الجزء الثاني',
   'juz 12': 'الجزء الثاني عشر',
@@ -42,7 +46,12 @@ eachInput({
   'surah 17': 'الاسراء|الإسراء|اسراء|bani israil',
   'surah 18': 'kahf|surah kahf|kahf surah|kehf|کہف|"Al-Kahf"',
   'surah 20': 'taha|ta ha|طه',
-  'surah 36': 'yaseen|Ya-Sin|يس|yasin|YA SEEN|ياسين|یٰسین',
+  'surah 36':
+    'yaseen|Ya-Sin|يس|yasin|YA SEEN|ياسين|یٰسین|36. Ya-Sin|Yâsîn Suresi',
+  'ayah 36:36': 'yasin 36',
+  'surah 48': 'fatah',
+  'surah 62': 'juma|jumma',
+  'surah 103': 'asar',
   'surah 38': 'ص|sad|saad|سورة ص',
   'surah 55': 'rahman|ar rahman|al rahman|arrahman|rehman|الرحمان',
   'surah 87': "ala|al-a'la|الاعلي",
@@ -84,6 +93,9 @@ test.each([
   'page kahf',
   'juz 2:5',
   '1 2 3',
+  '1-5',
+  'hizb 3',
+  'حزب ٦٠',
   'constructor',
   'zzzz',
   'hello',
@@ -134,7 +146,9 @@ test('any text gives real pages or nothing', () => {
 
 test('a picker gets surahs alone', () => {
   expect(searchSurahs(' ')).toHaveLength(114);
-  expect(searchSurahs('٦٧').map(surah => surah.nameEn)).toEqual(['Al-Mulk']);
+  for (const text of ['٦٧', 'mulk 1-5', '67:3']) {
+    expect(searchSurahs(text).map(surah => surah.nameEn)).toEqual(['Al-Mulk']);
+  }
   expect(searchSurahs('juz 30')).toEqual([]);
 });
 

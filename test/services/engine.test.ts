@@ -144,9 +144,34 @@ it('retries a failure at the next launch, from where it was', async () => {
   expect([next.state().status, next.offsets()]).toEqual(['ready', [2, 3]]);
 });
 
-it('fails on a full disk, and can be tried again', async () => {
-  const app = await launch(({files}) => (files.fault = 'full'));
-  expect(app.state().status).toBe('failed');
+it.each(['before', 'after'])(
+  'goes on when the user returns, whether its request failed %s that',
+  async when => {
+    let fail = () => {};
+    const app = await launch(({backend}) =>
+      jest
+        .spyOn(backend.engine, 'read')
+        .mockImplementationOnce(
+          () => new Promise((_, reject) => (fail = reject)),
+        ),
+    );
+    app.device.foreground.set(false);
+    const events = [fail, () => app.device.foreground.set(true)];
+    for (const happen of when === 'before' ? events : events.reverse()) {
+      happen();
+      await settle();
+    }
+    expect(app.state().status).toBe('ready');
+  },
+);
+
+it('gives its room back when it fills the disk, and can be tried again', async () => {
+  const app = await launch(hold);
+  await app.step(3);
+  app.files.fault = 'full';
+  app.source.behaviour = 'ok';
+  await app.step(1);
+  expect([app.state().status, app.files.pieces.size]).toEqual(['failed', 0]);
   app.files.fault = null;
   app.engine.retry();
   await settle();

@@ -134,6 +134,12 @@ export function createEngine({
     reconcile();
   }
 
+  /** The background cuts a request, which may not fail until after the app is back. */
+  function restart(): void {
+    running?.abort();
+    retry();
+  }
+
   return {
     store,
     retry,
@@ -145,6 +151,7 @@ export function createEngine({
       installed = release?.bytes === bytes ? release : null;
       // A request fails a moment before the phone says that Wi-Fi has gone.
       device.network.subscribe(retry);
+      device.foreground.subscribe(inFront => inFront && restart());
       transferWindow.subscribe(reconcile);
       reconcile();
     },

@@ -50,7 +50,11 @@ export async function download(
         `A piece of the engine has ${piece.length} bytes, not ${length}`,
       );
     }
-    await files.append(path, piece);
+    await files.append(path, piece).catch(async error => {
+      // It has filled the disk, and sessions need the room more.
+      await files.remove(path);
+      throw error;
+    });
     bytes += length;
   }
   onProgress(release.bytes);

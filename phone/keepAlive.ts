@@ -3,6 +3,9 @@ import type {Background, Notice} from '../src/ports/Background';
 import {createSerial} from '../src/services/serial';
 import {NOTIFICATION_COLOUR, NOTIFICATION_ICON} from './notificationLook';
 
+/** Android may still refuse a service that it has begun to start, and the library doesn't say. */
+export const GIVE_UP_MS = 60_000;
+
 /** Resolves once the service is up. Android kills an app that stops it any sooner. */
 async function startService({title, body}: Notice): Promise<void> {
   let onUp: () => void;
@@ -16,7 +19,9 @@ async function startService({title, body}: Notice): Promise<void> {
     color: NOTIFICATION_COLOUR,
     foregroundServiceType: ['dataSync'],
   });
+  const timer = setTimeout(() => onUp(), GIVE_UP_MS);
   await up;
+  clearTimeout(timer);
 }
 
 /** The library has one service, so jobs that overlap share it. */

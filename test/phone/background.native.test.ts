@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import {DeviceEventEmitter, Platform} from 'react-native';
 import {createChargingWake} from '../../phone/chargingWake';
 import {createDevice} from '../../phone/device';
-import {createKeepAlive} from '../../phone/keepAlive';
+import {createKeepAlive, GIVE_UP_MS} from '../../phone/keepAlive';
 
 const {RNBackgroundActions: service, RNBackgroundFetch: scheduler} = natives;
 const notice = {title: 'Checking', body: 'Al-Mulk'};
@@ -57,6 +57,18 @@ describe('keeping alive', () => {
     const job = jest.fn(settle);
     await createKeepAlive()(notice, job);
     expect(job).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives the next job a service after one that never came up', async () => {
+    jest.useFakeTimers();
+    const keepAlive = createKeepAlive();
+    const job = () => jest.advanceTimersByTimeAsync(1000);
+    for (const starts of [1, 2]) {
+      await keepAlive(notice, job);
+      await jest.advanceTimersByTimeAsync(GIVE_UP_MS);
+      expect(service.start).toHaveBeenCalledTimes(starts);
+    }
+    jest.useRealTimers();
   });
 });
 

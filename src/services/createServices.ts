@@ -8,6 +8,7 @@ import {createPrayer} from './prayer';
 import {createKhatmas} from './prayer/khatmas';
 import {createRecitation} from './recitation';
 import {createRecordings} from './recording';
+import {createRecitationAudio} from './recording/recitationAudio';
 import {createRecords} from './records';
 import {createConsent} from './sharing/consent';
 import {createSharing} from './sharing/sharing';
@@ -41,9 +42,9 @@ function createServices(ports: Ports) {
   const sharing = createSharing({
     consent,
     records,
+    recordings,
     listening,
     documents,
-    files,
     device,
     client: backend?.uploads ?? null,
   });
@@ -87,6 +88,7 @@ function createServices(ports: Ports) {
     engine,
     checks,
     recitation,
+    recitationAudio: createRecitationAudio({records, recordings}),
   };
 }
 

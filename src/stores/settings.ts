@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {StoreApi} from 'zustand/vanilla';
 import {LANGUAGES} from '../i18n/languages';
 import {PAGE_COUNT} from '../model/quran';
 import type {Device} from '../ports/Device';
-import type {Documents} from '../services/storage';
+import {createStoredState, type Documents} from '../services/storage';
 import {THEME_NAMES} from '../theme/themes';
 
 export const ORIENTATIONS = ['auto', 'portrait', 'landscape'] as const;
@@ -44,18 +44,9 @@ export function createSettings({documents, device}: SettingsParts): Settings {
     version: 1,
     schema: preferencesSchema,
   });
-  const store = createStore<Preferences>(() => ({
+  const {store, load, change} = createStoredState(document, {
     ...DEFAULTS,
     translation: device.language === 'en',
-  }));
-  return {
-    store,
-    async load() {
-      store.setState((await document.read()) ?? {});
-    },
-    change(changes) {
-      store.setState(changes);
-      return document.write(store.getState());
-    },
-  };
+  });
+  return {store, load, change: changes => change(() => changes)};
 }

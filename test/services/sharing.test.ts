@@ -16,6 +16,7 @@ import {
   LONGEST_WAIT_MS,
   MOST_AUDIO_BYTES,
 } from '../../src/services/sharing/jobs';
+import {MOST_WAITING_BYTES} from '../../src/services/sharing/prayerAudio';
 import {createSharing} from '../../src/services/sharing/sharing';
 import {createDocuments} from '../../src/services/storage';
 import {type Behaviour, TIMEOUT_MS} from '../standins/backend';
@@ -59,16 +60,15 @@ const aPrayer = () => sessions.aPrayer('', ['103:1-2'], begunNow());
 async function launch(ports = createFakePorts(), random = () => 0) {
   const client = ports.backend.uploads;
   const documents = createDocuments(ports.storage);
-  const records = createRecords({
-    documents,
-    recordings: createRecordings(ports.files),
-  });
+  const recordings = createRecordings(ports.files);
+  const records = createRecords({documents, recordings});
   const listening = createListening(ports);
   const consent = createConsent({documents, random});
   const sharing = createSharing({
     ...ports,
     consent,
     records,
+    recordings,
     listening,
     documents,
     client,
@@ -145,6 +145,17 @@ describe('consent', () => {
     );
   });
 
+  it('sends nothing under an install ID that a kill would lose', async () => {
+    const app = await launch();
+    app.storage.fault = 'full';
+    await app.consent.decide(YES);
+    await app.finish();
+    expect(app.client.calls).toEqual([]);
+    app.storage.fault = null;
+    await pass(FIRST_WAIT_MS);
+    expect(app.jobs()).toEqual(['sent']);
+  });
+
   it.each([
     ['after "No, thanks"', NO, 0, false],
     ["on a phone that isn't sampled", WITH_CHILD, 0.5, false],
@@ -215,7 +226,7 @@ describe('what is sent', () => {
     const app = await agreed();
     await app.finish({...aPrayer(), rakahs: []});
     await app.finish(aRecitation(false, [MISSED]));
-    for (const size of [null, MOST_AUDIO_BYTES + 1]) {
+    for (const size of [null, MOST_AUDIO_BYTES + 2]) {
       jest.spyOn(app.files, 'size').mockResolvedValueOnce(size);
       await app.finish();
     }
@@ -271,6 +282,22 @@ describe('the queue', () => {
       expect(app.jobs()).toEqual(['sent']);
     },
   );
+
+  it('gives up the oldest prayers, and no recitation, before they fill a phone without Wi-Fi', async () => {
+    const app = await agreed();
+    app.device.network.set('cellular');
+    jest.spyOn(app.files, 'size').mockResolvedValue(0.4 * MOST_WAITING_BYTES);
+    const ids: string[] = [];
+    for (const aSession of [aRecitation, aPrayer, aPrayer, aPrayer]) {
+      ids.push((await app.finish(aSession())).id);
+      await pass(1000);
+    }
+    expect(await app.records.entries('prayer')).toHaveLength(3);
+    expect(app.jobs()).toHaveLength(3);
+    expect([...app.files.pieces.keys()]).toEqual(
+      [ids[0], ids[2], ids[3]].map(recordingPath),
+    );
+  });
 
   it('breaks off when listening starts, and goes on as soon as it ends', async () => {
     const app = await agreed('hold');

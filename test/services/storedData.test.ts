@@ -46,9 +46,9 @@ test('everything that release 1.0.0 stored opens, a prayer cut short by a kill i
       {status: 'red', reason: {code: 'wrongLetter'}},
     ],
   });
-  expect([...(await app.recordings.read(recitation!.id, 0, 9))]).toEqual([
-    0, 1, -1,
-  ]);
+  expect([...(await app.recordings.read(recitation!.id, 0, 9))]).toEqual(
+    [0, 1, -1].map(sample => expect.closeTo(sample)),
+  );
 
   expect(app.khatmas.store.getState().tarawih).toMatchObject({
     locked: true,

@@ -1,6 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import {z} from 'zod';
-import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {StoreApi} from 'zustand/vanilla';
 import type {AyahRef} from '../../model/prayer/rakah';
 import {
   ayahAt,
@@ -12,7 +12,7 @@ import {
   type KhatmaKind,
   type KhatmaUpdate,
 } from '../../model/records/khatma';
-import type {Documents} from '../storage';
+import {createStoredState, type Documents} from '../storage';
 
 const schema = z.object({tarawih: khatmaSchema, qiyam: khatmaSchema});
 
@@ -38,62 +38,46 @@ export function lockedKhatma(khatmas: KhatmasState): Khatma | null {
 export function createKhatmas({documents}: {documents: Documents}): Khatmas {
   const document = documents.at('khatmas', {version: 1, schema});
   const now = () => new Date().toISOString();
-  const store = createStore<KhatmasState>(() => ({
+  const {store, load, change} = createStoredState(document, {
     tarawih: newKhatma(uuid(), 'tarawih', now()),
     qiyam: newKhatma(uuid(), 'qiyam', now()),
-  }));
+  });
 
-  async function save(changes: Partial<KhatmasState>): Promise<void> {
-    store.setState(changes);
-    await document.write(store.getState());
-  }
-
-  function move(khatma: Khatma, changes: Partial<Khatma>): Promise<void> {
-    return save({
-      [khatma.kind]: khatmaSchema.parse({
-        ...khatma,
-        ...changes,
-        updatedAt: now(),
-      }),
+  async function move(
+    kind: KhatmaKind,
+    changesOf: (khatma: Khatma) => Partial<Khatma> | null,
+  ): Promise<void> {
+    const updatedAt = now();
+    await change(({[kind]: khatma}) => {
+      const changes = changesOf(khatma);
+      return changes
+        ? {[kind]: khatmaSchema.parse({...khatma, ...changes, updatedAt})}
+        : {};
     });
   }
 
   return {
     store,
+    load,
 
-    async load() {
-      store.setState((await document.read()) ?? {});
-    },
-
-    lock(kind) {
-      const {tarawih, qiyam} = store.getState();
-      return save({
+    async lock(kind) {
+      await change(({tarawih, qiyam}) => ({
         tarawih: {...tarawih, locked: kind === 'tarawih'},
         qiyam: {...qiyam, locked: kind === 'qiyam'},
-      });
+      }));
     },
 
-    async setPosition(kind, {surah, ayah}) {
-      await move(store.getState()[kind], {
-        nextSurah: surah,
-        nextAyah: ayah,
-        movedBy: null,
-      });
-    },
+    setPosition: (kind, {surah, ayah}) =>
+      move(kind, () => ({nextSurah: surah, nextAyah: ayah, movedBy: null})),
 
-    async advance(prayerId, update) {
-      const khatma = store.getState()[update.kind];
-      if (
+    advance: (prayerId, update) =>
+      move(update.kind, khatma =>
         khatma.movedBy !== prayerId &&
         positionOf(khatma) === ayahAt(update.from)
-      ) {
-        await move(khatma, {...changesFor(khatma, update), movedBy: prayerId});
-      }
-    },
+          ? {...changesFor(khatma, update), movedBy: prayerId}
+          : null,
+      ),
 
-    revise(update) {
-      const khatma = store.getState()[update.kind];
-      return move(khatma, changesFor(khatma, update));
-    },
+    revise: update => move(update.kind, khatma => changesFor(khatma, update)),
   };
 }

@@ -22,6 +22,8 @@ export interface Recordings {
   record(sessionId: string): Recorder;
   /** In samples. Null when the session has no audio. */
   length(sessionId: string): Promise<number | null>;
+  /** 0 when the session has no audio. */
+  bytes(sessionId: string): Promise<number>;
   /** Gives fewer samples at the end. */
   read(sessionId: string, from: number, count: number): Promise<Float32Array>;
   remove(sessionId: string): Promise<void>;
@@ -88,6 +90,7 @@ export function createRecordings(files: Files): Recordings {
       const bytes = await files.size(recordingPath(id));
       return bytes === null ? null : Math.floor(bytes / BYTES_PER_SAMPLE);
     },
+    bytes: async id => (await files.size(recordingPath(id))) ?? 0,
     read: (id, from, count) =>
       files
         .read(

@@ -56,19 +56,17 @@ export function createConsent(deps: {
   }));
 
   /** A read that failed at launch must not cost the install ID, the only key to deletion. */
-  async function firstRecord(): Promise<ConsentRecord> {
-    return (
-      (await document.read()) ?? {
-        ...store.getState(),
-        sampled: deps.random() < SAMPLED_SHARE,
-      }
-    );
+  function withIdentityOf(missed: ConsentRecord | null): ConsentRecord {
+    if (missed) {
+      store.setState({installId: missed.installId, sampled: missed.sampled});
+    }
+    return store.getState();
   }
 
   async function save(): Promise<void> {
-    const record = store.getState();
     await seal.remove();
-    if ((await document.write(record)) && record.agreed) {
+    const record = store.getState();
+    if ((await document.write(record, withIdentityOf)) && record.agreed) {
       await seal.write(true);
     }
   }
@@ -85,9 +83,10 @@ export function createConsent(deps: {
     },
 
     async decide({agreed, childAgreed}) {
+      const {asked, sampled} = store.getState();
       store.setState({
-        ...(store.getState().asked ? {} : await firstRecord()),
         asked: true,
+        sampled: asked ? sampled : deps.random() < SAMPLED_SHARE,
         agreed,
         childAgreed: agreed && childAgreed,
         decidedAt: new Date().toISOString(),

@@ -1,15 +1,19 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {isPrayer, type Session} from '../../model/records/entry';
 import type {Device} from '../../ports/Device';
-import type {Files} from '../../ports/Files';
 import type {UploadClient} from '../../ports/UploadClient';
 import type {Listening} from '../listening';
-import {recordingPath} from '../recording';
+import {recordingPath, type Recordings} from '../recording';
 import type {Records} from '../records';
 import type {Documents} from '../storage';
 import {createTransferWindow} from '../transferWindow';
 import type {Consent} from './consent';
 import {JOBS_FORMAT, MOST_AUDIO_BYTES, type UploadJob} from './jobs';
+import {
+  prayersOverAllowance,
+  settlePrayer,
+  settleStranded,
+} from './prayerAudio';
 import {recognisedIn} from './recognised';
 import {UploadQueue} from './UploadQueue';
 
@@ -33,15 +37,15 @@ export interface Sharing {
 export interface SharingDeps {
   consent: Consent;
   records: Records;
+  recordings: Recordings;
   listening: Pick<Listening, 'store'>;
   documents: Documents;
-  files: Files;
   device: Device;
   client: UploadClient | null;
 }
 
 export function createSharing(deps: SharingDeps): Sharing {
-  const {consent, records, documents, files, device, client} = deps;
+  const {consent, records, recordings, documents, device, client} = deps;
   const store = createStore<SharingState>(() => ({jobs: [], deletion: 'idle'}));
   const transferWindow = createTransferWindow(device, deps.listening);
   const queue = new UploadQueue({
@@ -53,7 +57,7 @@ export function createSharing(deps: SharingDeps): Sharing {
       store.getState().deletion !== 'deleting',
     send,
     onChange: jobs => store.setState({jobs}),
-    onSettled: settlePrayer,
+    onSettled: (id, uploaded) => settlePrayer(deps, id, uploaded),
   });
 
   async function send(
@@ -61,16 +65,18 @@ export function createSharing(deps: SharingDeps): Sharing {
     signal: AbortSignal,
   ): Promise<'sent' | 'failed'> {
     const {sessionId, remoteKey} = job;
-    const audioPath = recordingPath(sessionId);
-    const bytes = await files.size(audioPath);
+    const bytes = await recordings.bytes(sessionId);
     if (!bytes || bytes > MOST_AUDIO_BYTES) {
       return 'failed';
     }
     const session =
       (await records.get('prayer', sessionId)) ??
       (await records.get('recitation', sessionId));
+    // What is sent under an install ID that isn't on the disk might never be deleted.
+    const saved = await documents.flush();
     // Nothing is awaited between this last look at the consent and the call.
-    if (!session || !client || signal.aborted || !consent.shares(job)) {
+    const allowed = saved && !signal.aborted && consent.shares(job);
+    if (!session || !client || !allowed) {
       throw new Error("The session can't be sent now");
     }
     const recognised = recognisedIn(session);
@@ -82,26 +88,13 @@ export function createSharing(deps: SharingDeps): Sharing {
       {
         remoteKey,
         installId,
-        audioPath,
+        audioPath: recordingPath(sessionId),
         phoneModel: device.model,
         ...recognised,
       },
       signal,
     );
     return 'sent';
-  }
-
-  /** A prayer's audio is only there to be sent, and a night of it is hundreds of megabytes. */
-  async function settlePrayer(id: string, uploaded: boolean): Promise<void> {
-    if (
-      await records.update('prayer', id, prayer => ({
-        ...prayer,
-        uploaded,
-        audioPath: null,
-      }))
-    ) {
-      await files.remove(recordingPath(id)).catch(() => {});
-    }
   }
 
   async function offer(session: Session): Promise<void> {
@@ -113,8 +106,10 @@ export function createSharing(deps: SharingDeps): Sharing {
         deletion: deletion === 'deleted' ? 'idle' : deletion,
       }));
       await queue.add(session.id, isChild);
+      const surplus = await prayersOverAllowance(deps);
+      await cancelQueued(job => surplus.includes(job.sessionId));
     } else {
-      await settlePrayer(session.id, false);
+      await settlePrayer(deps, session.id, false);
     }
   }
 
@@ -142,6 +137,8 @@ export function createSharing(deps: SharingDeps): Sharing {
       consent.store.subscribe(cancelRevoked);
       transferWindow.subscribe(() => queue.wake());
       await cancelRevoked();
+      // It waits for the whole record, which launch doesn't.
+      settleStranded(deps, () => store.getState().jobs);
     },
 
     async deleteSent() {

@@ -13,8 +13,12 @@ import {createWriteQueue} from './writeQueue';
 export interface Document<T> {
   /** Null when there is none, or when it can't be read. */
   read(): Promise<T | null>;
-  /** False when it isn't on the disk yet. It is then retried, and `read` gives it meanwhile. */
-  write(value: T): Promise<boolean>;
+  /**
+   * False when it isn't on the disk yet. It is then retried, and `read` gives it meanwhile.
+   * `revise` gives the value to store at the last moment, and is handed the stored one
+   * if a read missed it because the storage was failing.
+   */
+  write(value: T, revise?: (missed: T | null) => T): Promise<boolean>;
   remove(): Promise<boolean>;
 }
 
@@ -34,7 +38,9 @@ export interface Documents {
 }
 
 /** `text` is put off so that a value overtaken by the next is never encoded. */
-type Change = {value: unknown; text: () => string} | {value: null; text: null};
+type Change =
+  | {value: unknown; text: (unread: string | null) => string}
+  | {value: null; text: null};
 
 export function createDocuments(storage: Storage): Documents {
   const store = createStore<StorageHealth>(() => ({
@@ -57,12 +63,13 @@ export function createDocuments(storage: Storage): Documents {
   }
 
   /** What can't be read today may be readable by another release, so it is never written over. */
-  async function keepAside(key: string): Promise<void> {
+  async function keepAside(key: string): Promise<string | null> {
     const text = await storage.getItem(key);
     if (text !== null) {
       await storage.setItem(`kept/${key}/${Date.now()}`, text);
     }
     report(key, undefined);
+    return text;
   }
 
   async function apply(key: string, {text}: Change): Promise<void> {
@@ -71,10 +78,8 @@ export function createDocuments(storage: Storage): Documents {
       report(key, undefined);
       return;
     }
-    if (faults.has(key)) {
-      await keepAside(key);
-    }
-    await storage.setItem(key, text());
+    const unread = faults.has(key) ? await keepAside(key) : null;
+    await storage.setItem(key, text(unread));
   }
 
   async function read<T>(key: string, format: Format<T>): Promise<T | null> {
@@ -82,23 +87,26 @@ export function createDocuments(storage: Storage): Documents {
     if (waiting) {
       return waiting.value as T | null;
     }
-    const decoded: Decoded<T | null> = await storage.getItem(key).then(
-      text => (text === null ? {value: null} : decode(format, text)),
-      () => ({fault: 'failed'}),
+    const decoded: Decoded<T> = await storage.getItem(key).then(
+      text => decode(format, text),
+      () => ({value: null, fault: 'failed'}),
     );
     if (queue.waiting(key)) {
       return read(key, format);
     }
-    report(key, 'fault' in decoded ? decoded.fault : undefined);
-    return 'fault' in decoded ? null : decoded.value;
+    report(key, decoded.fault);
+    return decoded.value;
   }
 
   return {
     store,
     at: (key, format) => ({
       read: () => read(key, format),
-      write: value =>
-        queue.put(key, {value, text: () => encode(format, value)}),
+      write: (value, revise = () => value) =>
+        queue.put(key, {
+          value,
+          text: unread => encode(format, revise(decode(format, unread).value)),
+        }),
       remove: () => queue.put(key, {value: null, text: null}),
     }),
     keys: () => storage.getAllKeys(),

@@ -11,7 +11,10 @@ export interface Format<T> {
 /** `newer`: a later release wrote it. `failed`: the storage itself gave an error. */
 export type ReadFault = 'damaged' | 'newer' | 'failed';
 
-export type Decoded<T> = {value: T} | {fault: ReadFault};
+export interface Decoded<T> {
+  value: T | null;
+  fault?: ReadFault;
+}
 
 const envelopeSchema = z.object({version: z.int().min(1), data: z.unknown()});
 
@@ -19,16 +22,19 @@ export function encode<T>({version}: Format<T>, data: T): string {
   return JSON.stringify({version, data});
 }
 
-export function decode<T>(format: Format<T>, text: string): Decoded<T> {
+export function decode<T>(format: Format<T>, text: string | null): Decoded<T> {
+  if (text === null) {
+    return {value: null};
+  }
   try {
     const {version, data} = envelopeSchema.parse(JSON.parse(text));
     if (version > format.version) {
-      return {fault: 'newer'};
+      return {value: null, fault: 'newer'};
     }
     const current =
       version < format.version ? format.upgrade?.(data, version) : data;
     return {value: format.schema.parse(current)};
   } catch {
-    return {fault: 'damaged'};
+    return {value: null, fault: 'damaged'};
   }
 }

@@ -1,2 +1,3 @@
 export * from './documents';
 export type {Format, ReadFault} from './format';
+export * from './storedState';

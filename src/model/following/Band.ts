@@ -1,8 +1,11 @@
 import {BLANK, usualReading} from '../pronunciation';
-import {unheardCost} from './SoundPicker';
+import {UNHEARD} from './SoundPicker';
 
 const WIDTH = 9;
 const BEHIND = 3;
+const NEVER = -Infinity;
+/** The band slides along its cells, so there are empty ones past its end. */
+const EMPTY: readonly number[] = Array.from({length: 2 * WIDTH}, () => NEVER);
 
 /**
  * A quick alignment with the usual reading, forwards or backwards from one
@@ -11,7 +14,7 @@ const BEHIND = 3;
 export class Band {
   gain = 0;
   private readonly text = usualReading().sounds;
-  private readonly cells: number[] = new Array(WIDTH + 1).fill(-Infinity);
+  private readonly cells = EMPTY.slice();
   private readonly step: 1 | -1;
   private origin: number;
   private best = BEHIND;
@@ -22,7 +25,10 @@ export class Band {
     this.origin = place - step * BEHIND;
     for (let i = BEHIND, gain = 0; i < WIDTH; i++, place += step) {
       this.cells[i] = gain;
-      gain -= unheardCost(this.text[place + step], this.text[place]);
+      gain -=
+        this.text[place + step] === this.text[place]
+          ? UNHEARD.doubled
+          : UNHEARD.single;
     }
   }
 
@@ -31,27 +37,31 @@ export class Band {
     return this.origin + this.step * this.best;
   }
 
+  /** The search's innermost loop. Without a JIT a call costs as much as all the rest, so it makes none. */
   hear(gains: Float32Array): void {
     const {cells, text, step} = this;
-    const shift = Math.max(0, this.best + 1 - BEHIND);
+    const {single, doubled} = UNHEARD;
+    const spurious = gains[BLANK];
+    const shift = this.best < BEHIND ? 0 : this.best + 1 - BEHIND;
     let place = (this.origin += step * shift);
-    let matched = shift > 0 ? cells[shift - 1] : -Infinity;
-    let score = -Infinity;
+    let behind = shift > 0 ? cells[shift - 1] : NEVER;
+    let score = NEVER;
     let before = BLANK;
-    let gain = -Infinity;
+    let gain = NEVER;
     for (let i = 0; i < WIDTH; i++, place += step) {
       const sound = text[place] ?? BLANK;
-      const stayed = i + shift < WIDTH ? cells[i + shift] : -Infinity;
-      score -= unheardCost(sound, before);
-      if (matched + gains[sound] > score) {
-        score = matched + gains[sound];
+      const matched = behind + gains[sound];
+      behind = cells[i + shift];
+      const stayed = behind + spurious;
+      score -= sound === before ? doubled : single;
+      before = sound;
+      if (matched > score) {
+        score = matched;
       }
-      if (stayed + gains[BLANK] > score) {
-        score = stayed + gains[BLANK];
+      if (stayed > score) {
+        score = stayed;
       }
       cells[i] = score;
-      matched = stayed;
-      before = sound;
       if (score > gain) {
         gain = score;
         this.best = i;

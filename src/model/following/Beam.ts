@@ -1,5 +1,5 @@
 import {BLANK, type Sound} from '../pronunciation';
-import {unheardCost, type HeardSound} from './SoundPicker';
+import {UNHEARD, type HeardSound} from './SoundPicker';
 
 export interface Arc {
   to: number;
@@ -40,6 +40,8 @@ interface Lane {
   sounds: readonly Sound[];
   scores: number[];
   entries: Entry[];
+  /** No live path ends on this sound or a later one. */
+  reach: number;
 }
 
 interface Active {
@@ -49,33 +51,34 @@ interface Active {
   exit: Visit | null;
 }
 
-const NO_ENTRY: Entry = {from: 0, score: -Infinity, previous: null};
+const WIDTH = 18;
+const NEVER = -Infinity;
+const NO_ENTRY: Entry = {from: 0, score: NEVER, previous: null};
 
-/** A Viterbi search that keeps the paths within `width` of the best. */
+/** A Viterbi search that keeps the paths within `WIDTH` of the best. */
 export class Beam {
   /** The best path's last visit; null before the first sound. */
   leader: Visit | null = null;
   private readonly active = new Map<number, Active>();
   private readonly graph: Graph;
-  private readonly width: number;
+  /** Paths that score no more than this are dropped. */
+  private floor = NEVER;
   private heard: number;
 
   constructor(
     graph: Graph,
-    width: number,
-    start: {arcs: readonly Arc[]; at?: number; score?: number},
+    start: {arcs: readonly Arc[]; at: number; score: number},
   ) {
     this.graph = graph;
-    this.width = width;
-    this.heard = start.at ?? 0;
-    this.enter(start.arcs, start.score ?? 0, null, -Infinity);
+    this.heard = start.at;
+    this.enter(start.arcs, start.score, null);
   }
 
   hear({gains}: HeardSound): Visit {
-    const floor = (this.leader?.score ?? -Infinity) - this.width;
+    const floor = (this.floor = (this.leader?.score ?? NEVER) - WIDTH);
     this.active.forEach(({exit}, node) => {
       if (exit && exit.score > floor) {
-        this.enter(this.graph.arcsFrom(node), exit.score, exit, floor);
+        this.enter(this.graph.arcsFrom(node), exit.score, exit);
       }
     });
     this.heard++;
@@ -98,23 +101,23 @@ export class Beam {
     return (this.leader = leader!);
   }
 
-  /** The best live path among those that end in a node that passes the test. */
-  bestAmong(test: (node: number) => boolean): Visit | null {
-    let found: Visit | null = null;
+  /** The best score among the live paths that end in a node that passes the test. */
+  bestAmong(test: (node: number) => boolean): number {
+    let score = NEVER;
     this.active.forEach(({best}, node) => {
-      if (best && (!found || best.score > found.score) && test(node)) {
-        found = best;
+      if (best && best.score > score && test(node)) {
+        score = best.score;
       }
     });
-    return found;
+    return score;
   }
 
   private enter(
     arcs: readonly Arc[],
     base: number,
     previous: Visit | null,
-    floor: number,
   ): void {
+    const {floor} = this;
     for (let i = 0; i < arcs.length; i++) {
       const score = base - arcs[i].cost;
       if (score > floor) {
@@ -129,8 +132,9 @@ export class Beam {
   private activate(node: number): Active {
     const lanes = this.graph.readingsOf(node).map(sounds => ({
       sounds,
-      scores: new Array<number>(sounds.length).fill(-Infinity),
-      entries: new Array<Entry>(sounds.length).fill(NO_ENTRY),
+      scores: [],
+      entries: [],
+      reach: 0,
     }));
     const state = {lanes, entering: NO_ENTRY, best: null, exit: null};
     this.active.set(node, state);
@@ -144,25 +148,32 @@ export class Beam {
   }
 
   private advance(node: number, state: Active, gains: Float32Array): void {
+    const {floor} = this;
+    const {single, doubled} = UNHEARD;
     const spurious = gains[BLANK];
-    let best = -Infinity;
+    let best = NEVER;
     let bestEntry = NO_ENTRY;
     let progress = 0;
-    let exit = -Infinity;
+    let exit = NEVER;
     let exitEntry = NO_ENTRY;
-    for (let lane = 0; lane < state.lanes.length; lane++) {
-      const {sounds, scores, entries} = state.lanes[lane];
+    for (let k = 0; k < state.lanes.length; k++) {
+      const lane = state.lanes[k];
+      const {sounds, scores, entries, reach} = lane;
       // `waiting` is the best path that stood just before sound i without the
       // new peak; `taken` the best that has taken the peak and passed sound i.
       let waiting = state.entering.score;
       let waitingEntry = state.entering;
-      let taken = -Infinity;
+      let taken = NEVER;
       let takenEntry = NO_ENTRY;
       let before = BLANK;
+      let live = 0;
       for (let i = 0; i < sounds.length; i++) {
+        if (i >= reach && waiting <= floor && taken <= floor) {
+          break;
+        }
         const sound = sounds[i];
-        const old = scores[i];
-        const oldEntry = entries[i];
+        const old = i < reach ? scores[i] : NEVER;
+        const oldEntry = i < reach ? entries[i] : NO_ENTRY;
         let score = waiting + gains[sound];
         let entry = waitingEntry;
         if (old + spurious > score) {
@@ -171,12 +182,15 @@ export class Beam {
         }
         scores[i] = score;
         entries[i] = entry;
+        if (score > floor) {
+          live = i + 1;
+        }
         if (score > best) {
           best = score;
           bestEntry = entry;
           progress = (i + 1) / sounds.length;
         }
-        const unheard = unheardCost(sound, before);
+        const unheard = sound === before ? doubled : single;
         before = sound;
         if ((waiting -= unheard) < old) {
           waiting = old;
@@ -187,6 +201,7 @@ export class Beam {
           takenEntry = entry;
         }
       }
+      lane.reach = live;
       if (taken > exit) {
         exit = taken;
         exitEntry = takenEntry;
@@ -198,7 +213,7 @@ export class Beam {
       best,
       exit === best ? 1 : progress,
     );
-    state.exit = this.visit(node, exitEntry, exit, 1);
+    state.exit = exit > floor ? this.visit(node, exitEntry, exit, 1) : null;
   }
 
   private visit(

@@ -1,31 +1,37 @@
 import type {WordId} from '../quran';
 import type {History} from './History';
-import {FATIHA, areThreeWords, surahAround, wordsFrom} from './places';
+import {areThreeWords, pastBasmala, wordsFrom} from './places';
 import {Seeder} from './Seeder';
 import {lookAlikesOf} from './soundIndex';
 import {Trail} from './Trail';
 
-interface Candidate {
+export interface Jump {
   trail: Trail;
   /** How unlikely it is that the recitation went there. */
   cost: number;
 }
 
+interface Candidate extends Jump {
+  /** The path's score, had it made the jump. */
+  worth: number;
+}
+
 const SEEDS = 64;
+const TWINS = 20;
 /** How far the best place must lead the second: about one clear consonant. */
 const LEAD = 4;
 /** A place that fits poorly must win by more: a better one may not have been proposed yet. */
 const DOUBT = {perMisfit: 0.7, most: 9};
-/** Sounds looked back over in one go, so that no step holds up the screen. */
-const MOST_WORK = 800;
+/**
+ * Sounds that may be looked back over, so that no step holds up the screen. Seeds
+ * earn theirs frame by frame, since one block of audio may bring several sounds.
+ */
+const WORK = {most: 800, perFrame: 250};
 const KEPT = 40;
 const LEAST_GAIN = 8;
-const LOST = 16;
+/** A trail still fits while it is this close to its best gain, and is dropped this far under it. */
+const FALL = {fitting: 1, lost: 16};
 const SAME_PLACE = 5;
-
-function worthOf({trail, cost}: Candidate): number {
-  return trail.score - cost;
-}
 
 /** Searches the whole Quran for the latest sounds. */
 export class Locator {
@@ -34,63 +40,51 @@ export class Locator {
   private readonly seeder = new Seeder();
   private readonly history: History;
   private readonly costOf: (trail: Trail) => number;
+  private spare = {work: WORK.most, frame: 0};
 
   constructor(history: History, costOf: (trail: Trail) => number) {
     this.history = history;
     this.costOf = costOf;
   }
 
-  /** Takes the history's latest sound. New places are tried only when `searching`. */
-  hear(searching: boolean): void {
+  /**
+   * Takes the history's latest sound, and gives the one place that beats the followed
+   * path and every other, if there is one. New places are tried only when `searching`.
+   */
+  hear(searching: boolean): Jump | null {
     const sound = this.history.at(this.history.count - 1);
-    this.candidates.forEach(({trail}) => trail.hear(sound.gains));
-    this.consider(this.seeder.hear(sound, searching ? SEEDS : 0));
-    // Misheard sounds may have hidden its twins from the index, so the text is asked too.
-    const found = this.found();
-    if (found) {
-      this.consider(lookAlikesOf(found.firstWord, found.place, KEPT / 2));
+    for (const candidate of this.candidates) {
+      candidate.trail.hear(sound.gains);
+      candidate.worth = candidate.trail.score - candidate.cost;
     }
-  }
-
-  /** The one place that beats the followed path and every other place, if there is one. */
-  found(): Trail | null {
-    const [best, second] = this.candidates;
-    if (
-      !this.beatsPath(best) ||
-      (second && worthOf(best) - worthOf(second) < LEAD)
-    ) {
-      return null;
-    }
-    const {trail} = best;
-    const {history} = this;
-    const misfit = history.fullGain(trail.from, history.count) - trail.gain;
-    if (
-      worthOf(best) - history.score <
-      Math.min(DOUBT.most, DOUBT.perMisfit * misfit)
-    ) {
-      return null;
-    }
-    const first = Math.max(
-      trail.firstWord,
-      FATIHA.opening,
-      surahAround(trail.word).first,
+    const earned = (sound.frame - this.spare.frame) * WORK.perFrame;
+    const work = this.consider(
+      this.seeder.hear(sound, searching ? SEEDS : 0),
+      Math.min(WORK.most, this.spare.work + earned),
     );
-    return trail.fall < 1 && areThreeWords(first, trail.lastWholeWord)
-      ? trail
-      : null;
+    this.spare = {work, frame: sound.frame};
+    if (!this.isBestConvincing()) {
+      return null;
+    }
+    // Misheard sounds may have hidden its twins from the index, so the text is asked too.
+    const {firstWord, place} = this.candidates[0].trail;
+    this.consider(lookAlikesOf(firstWord, place, TWINS), WORK.most);
+    return this.isBestConvincing() ? this.candidates[0] : null;
   }
 
   /** The whole words that the best place has been heard to share with others. */
   shared(): WordId[] {
     const [best] = this.candidates;
-    return this.beatsPath(best)
+    return best && best.worth > this.history.score
       ? wordsFrom(best.trail.firstWord, best.trail.lastWholeWord)
       : [];
   }
 
-  bestWorthAmong(test: (word: WordId) => boolean): number {
-    const best = this.candidates.find(({trail}) => test(trail.word));
-    return best ? worthOf(best) : -Infinity;
+  /** The best worth among the places whose word passes the test. */
+  bestAmong(test: (word: WordId) => boolean): number {
+    return (
+      this.candidates.find(({trail}) => test(trail.word))?.worth ?? -Infinity
+    );
   }
 
   /** Drops every candidate, once the followed path or the costs have changed. */
@@ -98,33 +92,46 @@ export class Locator {
     this.candidates = [];
   }
 
-  private consider(places: readonly number[]): void {
-    const known = new Set(this.candidates.map(({trail}) => trail.place));
-    const fresh: Candidate[] = [];
-    for (let i = 0, work = 0; i < places.length && work < MOST_WORK; i++) {
-      if (!known.has(places[i])) {
+  /** Tries as many of the places as the work allows, and gives what is left of it. */
+  private consider(places: readonly number[], work: number): number {
+    const all = [...this.candidates];
+    const known = all.map(({trail}) => trail.place);
+    for (let i = 0; i < places.length && work > 0; i++) {
+      if (!known.includes(places[i])) {
         const trail = new Trail(places[i], this.history);
-        work += trail.lookedBack;
+        work -= trail.lookedBack;
         if (trail.gain > LEAST_GAIN) {
-          fresh.push({trail, cost: this.costOf(trail)});
+          const cost = this.costOf(trail);
+          all.push({trail, cost, worth: trail.score - cost});
         }
       }
     }
-    this.candidates = bestApart([...this.candidates, ...fresh]);
+    this.candidates = bestApart(all);
+    return work;
   }
 
-  private beatsPath(candidate: Candidate | undefined): boolean {
-    return candidate !== undefined && worthOf(candidate) > this.history.score;
+  private isBestConvincing(): boolean {
+    const {history} = this;
+    const [best, second] = this.candidates;
+    if (!best || best.worth <= history.score) {
+      return false;
+    }
+    const {trail, worth} = best;
+    const misfit = history.fullGain(trail.from, history.count) - trail.gain;
+    return (
+      (!second || worth - second.worth >= LEAD) &&
+      worth - history.score >= Math.min(DOUBT.most, DOUBT.perMisfit * misfit) &&
+      trail.fall < FALL.fitting &&
+      areThreeWords(pastBasmala(trail.firstWordInSurah), trail.lastWholeWord)
+    );
   }
 }
 
 function bestApart(all: Candidate[]): Candidate[] {
   const taken = new Set<number>();
   return all
-    .filter(({trail}) => trail.fall < LOST && trail.gain > LEAST_GAIN / 2)
-    .map(candidate => ({candidate, worth: worthOf(candidate)}))
+    .filter(({trail}) => trail.fall < FALL.lost && trail.gain > LEAST_GAIN / 2)
     .sort((a, b) => b.worth - a.worth)
-    .map(({candidate}) => candidate)
     .filter(({trail}) => {
       const area = Math.round(trail.place / SAME_PLACE);
       const isFree = !taken.has(area);

@@ -6,10 +6,12 @@ import {
   ayahAround,
   isWithin,
   lastWordOf,
+  pastBasmala,
   surahAround,
   wordsFrom,
 } from './places';
 import {phraseSounds, readingsOf} from './readings';
+import type {Trail} from './Trail';
 
 /** The node for whatever isn't the text or a phrase. Words are their own ids. */
 export const OTHER = -1;
@@ -54,11 +56,11 @@ export class PrayerGraph implements Graph {
   }
 
   /**
-   * Until the next `moveTo`, he only begins about `first`, or at its ayah's opening
-   * just before, and goes on towards `last`. So few paths are quick to hear again.
+   * Until the next `moveTo`, he only begins about where the trail does, or at its ayah's
+   * opening just before, and goes on along it. So few paths are quick to hear again.
    */
-  openOnto(first: WordId, last: WordId): void {
-    const start = Math.max(first, FATIHA.opening, surahAround(last).first);
+  openOnto({firstWordInSurah, word: last}: Trail): void {
+    const start = pastBasmala(firstWordInSurah);
     const {firstWord} = ayahAround(start);
     const words = wordsFrom(
       Math.max(firstWord, start - WORDS_AHEAD),
@@ -143,7 +145,5 @@ function around(place: WordId): Arc[] {
     }
   });
   const {first, last} = surahAround(place);
-  return arcs.filter(
-    ({to}) => to >= Math.max(first, FATIHA.opening) && to <= last,
-  );
+  return arcs.filter(({to}) => to >= pastBasmala(first) && to <= last);
 }

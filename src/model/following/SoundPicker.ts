@@ -18,13 +18,8 @@ export interface HeardSound {
   gains: Float32Array;
 }
 
-/** What a sound costs when the text has it and no peak does. */
-const UNHEARD = 3.2;
-const UNHEARD_DOUBLE = 1.2;
-
-export function unheardCost(sound: Sound, neighbour: Sound): number {
-  return sound === neighbour ? UNHEARD_DOUBLE : UNHEARD;
-}
+/** What a sound costs when the text has it and no peak does; less for the second of a doubled letter. */
+export const UNHEARD = {single: 3.2, doubled: 1.2};
 
 const QUIET = Math.log(0.92);
 const NEGLIGIBLE = Math.log(0.002);
@@ -79,7 +74,7 @@ export class SoundPicker {
     const scale = 1 / Math.max(1, total);
     const nothing = 1 - total * scale;
     const gains = new Float32Array(SOUND_COUNT).fill(
-      nothing * Math.exp(-UNHEARD),
+      nothing * Math.exp(-UNHEARD.single),
     );
     for (let heard = 1; heard < SOUND_COUNT; heard++) {
       const probability = this.mass[heard] * scale;

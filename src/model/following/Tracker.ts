@@ -1,14 +1,13 @@
 import {framesIn, isVoiced, type Frame} from '../audio/frame';
 import type {WordId} from '../quran';
-import {Beam, type Visit} from './Beam';
-import {History} from './History';
+import type {Visit} from './Beam';
 import {jumpCost} from './jumpCost';
-import {Locator} from './Locator';
+import {Locator, type Jump} from './Locator';
+import {Path} from './Path';
 import {areThreeWords} from './places';
 import {OTHER, PrayerGraph} from './PrayerGraph';
 import {gainOf, moveOf, runsOf, type Move} from './runs';
 import {SoundPicker, type HeardSound} from './SoundPicker';
-import type {Trail} from './Trail';
 import {Transcript, type Said} from './Transcript';
 
 /**
@@ -25,7 +24,10 @@ const NEEDS: Record<Move, {gain: number; lead: number; heard: number}> = {
 const HELD = {frames: framesIn(0.4), heard: 0.45};
 /** Many ayahs open as the takbir does, so a phrase's ending must fit by itself. */
 const ENDING = {sounds: 4, gain: 3};
-const BEAM_WIDTH = 18;
+/** This many sounds before a trail are heard again with it: they may be its ayah's opening. */
+const LEAD_IN = 20;
+/** Words this close to a run are no rival to it. */
+const BESIDE = {before: 2, after: 3};
 /** Other places are tried when the latest sounds fit this badly, or this much is unsettled. */
 const DOUBT = {sounds: 10, misfit: 5, unsettled: 20};
 const LOST = {unsettled: 40, voicedFrames: framesIn(8)};
@@ -37,13 +39,13 @@ export class Tracker {
   /** While searching, the words heard so far that several places share. */
   shared: readonly WordId[] = [];
   private readonly picker = new SoundPicker();
-  private readonly history = new History();
   private readonly graph = new PrayerGraph();
+  private readonly path = new Path(this.graph, this.graph.arcsFrom(OTHER));
+  private readonly history = this.path.history;
   private readonly transcript = new Transcript(this.history);
   private readonly locator = new Locator(this.history, trail =>
     jumpCost(trail, this.transcript, this.history),
   );
-  private beam = this.beamFrom(0, 0);
   private framesSinceSound = 0;
   private voicedSinceSettled = 0;
 
@@ -74,17 +76,15 @@ export class Tracker {
   private hearSound(sound: HeardSound): void {
     const {history, locator, transcript} = this;
     this.framesSinceSound = 0;
-    history.add(sound);
-    history.setScoreBefore(history.count, this.beam.hear(sound).score);
+    this.path.hear(sound);
     const unsettled = history.fullGain(transcript.last?.to ?? 0, history.count);
-    locator.hear(
+    const jump = locator.hear(
       transcript.place === null ||
         unsettled > DOUBT.unsettled ||
         history.misfitOfLast(DOUBT.sounds) > DOUBT.misfit,
     );
-    const trail = locator.found();
-    if (trail) {
-      this.retrace(trail);
+    if (jump) {
+      this.retrace(jump);
     }
     this.isLost ||=
       unsettled > LOST.unsettled || this.voicedSinceSettled > LOST.voicedFrames;
@@ -93,36 +93,20 @@ export class Tracker {
       transcript.place === null || this.isLost ? locator.shared() : [];
   }
 
-  private beamFrom(at: number, score: number): Beam {
-    return new Beam(this.graph, BEAM_WIDTH, {
-      arcs: this.graph.arcsFrom(OTHER),
-      at,
-      score,
-    });
-  }
-
-  /** Hears the trail's sounds again at its place, and a few before them that may be its ayah's opening. */
-  private retrace(trail: Trail): void {
+  private retrace(jump: Jump): void {
     const {graph, history, transcript} = this;
-    const unsettled = Math.max(trail.from - 20, transcript.last?.to ?? 0);
-    const from = Math.max(history.oldest, Math.min(trail.from, unsettled));
-    graph.openOnto(trail.firstWord, trail.word);
-    const cost = jumpCost(trail, transcript, history);
-    this.beam = this.beamFrom(from, trail.score - trail.gain - cost);
-    for (let i = from; i < history.count; i++) {
-      const {score} = this.beam.hear(history.at(i));
-      history.setScoreBefore(
-        i + 1,
-        Math.max(score, history.scoreBefore(i + 1)),
-      );
-    }
+    const {from} = jump.trail;
+    const unsettled = Math.max(from - LEAD_IN, transcript.last?.to ?? 0);
+    const at = Math.max(history.oldest, Math.min(from, unsettled));
+    graph.openOnto(jump.trail);
+    this.path.retrace(jump, graph.arcsFrom(OTHER), at);
     graph.moveTo(transcript.place);
     this.locator.clear();
   }
 
   private settle(): void {
     const {history, transcript} = this;
-    const {leader} = this.beam;
+    const {leader} = this.path;
     if (!leader || leader.gain <= 0) {
       return;
     }
@@ -178,11 +162,12 @@ export class Tracker {
     const isElsewhere = (node: number): boolean =>
       move === 'phrase'
         ? node !== first
-        : node < 0 || node < first - 2 || node > leader.node + 3;
+        : node < 0 ||
+          node < first - BESIDE.before ||
+          node > leader.node + BESIDE.after;
     const rival = Math.max(
-      this.beam.bestAmong(node => node !== OTHER && isElsewhere(node))?.score ??
-        -Infinity,
-      move === 'far' ? this.locator.bestWorthAmong(isElsewhere) : -Infinity,
+      this.path.bestAmong(node => node !== OTHER && isElsewhere(node)),
+      move === 'far' ? this.locator.bestAmong(isElsewhere) : -Infinity,
     );
     return leader.score - rival >= NEEDS[move].lead;
   }

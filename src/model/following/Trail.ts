@@ -2,6 +2,7 @@ import {usualReading} from '../pronunciation';
 import type {WordId} from '../quran';
 import {Band} from './Band';
 import type {History} from './History';
+import {surahAround} from './places';
 import {wordAt} from './soundIndex';
 
 /** Looking back ends this far under the best fit; a good fit earns more patience. */
@@ -59,6 +60,11 @@ export class Trail {
 
   get word(): WordId {
     return wordAt(this.place);
+  }
+
+  /** Where it begins in the surah that it has reached: no path runs on from one surah into the next. */
+  get firstWordInSurah(): WordId {
+    return Math.max(this.firstWord, surahAround(this.word).first);
   }
 
   /** A stop drops a word's last vowel, so a word is whole just before its end. */

@@ -47,20 +47,18 @@ export function jumpCost(
 
 /** Ayahs rhyme, so a trail often reaches back, by chance, into the end of the one before. */
 function openingCost(
-  {firstWord, lacks, word}: Trail,
+  {firstWord, firstWordInSurah, lacks, word}: Trail,
   afterBasmala: boolean,
 ): number {
+  const isCut = lacks > 0 && firstWord === firstWordInSurah;
   const isRhyme =
-    lacks > 0 &&
+    isCut &&
     firstWord < word &&
     firstWord === lastWordOf(ayahAround(firstWord));
-  const first = Math.max(
-    isRhyme ? firstWord + 1 : firstWord,
-    surahAround(word).first,
-  );
+  const first = firstWordInSurah + Number(isRhyme);
   const ayah = ayahAround(first);
   return (
-    (first === firstWord && lacks > 0 ? JUMP.insideWord : 0) +
+    (isCut && !isRhyme ? JUMP.insideWord : 0) +
     (first === ayah.firstWord ? JUMP.ayahOpening : 0) +
     (ayah.number === 1 && afterBasmala ? JUMP.surahAfterBasmala : 0)
   );

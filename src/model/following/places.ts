@@ -35,6 +35,10 @@ export function surahAround(word: WordId): {first: WordId; last: WordId} {
 /** Al-Fatiha's words. Its basmala locates nothing, so it is known by `opening`, 1:2. */
 export const FATIHA = {...surahAround(0), opening: getAyah(1).firstWord};
 
+export function pastBasmala(word: WordId): WordId {
+  return Math.max(word, FATIHA.opening);
+}
+
 export function wordsFrom(first: WordId, last: WordId): WordId[] {
   return Array.from({length: last - first + 1}, (_, i) => first + i);
 }

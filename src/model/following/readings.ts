@@ -5,28 +5,16 @@ import {
   type PhraseName,
   type Sound,
 } from '../pronunciation';
-import type {WordId} from '../quran';
+import {keepingLatest} from '../quran/keepingLatest';
 
 type Readings = readonly (readonly Sound[])[];
 
 const KEPT = 600;
-const kept = new Map<WordId, Readings>();
 
 /** The different ways in which a word may sound. */
-export function readingsOf(word: WordId): Readings {
-  let readings = kept.get(word);
-  if (!readings) {
-    const forms = formsOf(word);
-    readings = [
-      ...new Map(forms.map(f => [f.sounds.join(), f.sounds])).values(),
-    ];
-    if (kept.size === KEPT) {
-      kept.delete(kept.keys().next().value!);
-    }
-    kept.set(word, readings);
-  }
-  return readings;
-}
+export const readingsOf = keepingLatest(KEPT, (word): Readings => [
+  ...new Map(formsOf(word).map(({sounds}) => [sounds.join(), sounds])).values(),
+]);
 
 /** A phrase said in one breath. */
 export function phraseSounds(name: PhraseName): Sound[] {

@@ -1,10 +1,9 @@
 import {framesIn} from '../audio/frame';
-import {Beam, type Visit} from '../following/Beam';
-import {History} from '../following/History';
-import {Locator} from '../following/Locator';
+import type {Visit} from '../following/Beam';
+import type {History} from '../following/History';
+import {Locator, type Jump} from '../following/Locator';
+import {Path} from '../following/Path';
 import type {HeardSound} from '../following/SoundPicker';
-import type {Trail} from '../following/Trail';
-import {surahAround} from '../following/places';
 import {BLANK} from '../pronunciation';
 import type {WordId} from '../quran';
 import type {WordRange} from './range';
@@ -32,7 +31,6 @@ export interface Step extends Stretch {
   open: boolean;
 }
 
-const BEAM_WIDTH = 18;
 /** A step is settled once this many sounds have followed it. */
 const LAG = 14;
 /** The whole Quran is searched while the last few sounds fit this badly. */
@@ -57,20 +55,22 @@ function leaningToText(sound: HeardSound): HeardSound {
 
 /** Lines a recitation up with the text, wherever the student goes. */
 export class Aligner {
-  private readonly history = new History();
   private readonly graph: RecitationGraph;
+  private readonly path: Path;
+  private readonly history: History;
   private readonly range: WordRange;
   private readonly given = new WeakSet<Visit>();
   private locator: Locator | null = null;
-  private beam: Beam;
   private lastFrame = -Infinity;
 
   constructor(range: WordRange) {
     this.range = range;
     this.graph = new RecitationGraph(range);
-    this.beam = new Beam(this.graph, BEAM_WIDTH, {
-      arcs: this.graph.arcsFrom(nodeOf(range.first, 'phrase')),
-    });
+    this.path = new Path(
+      this.graph,
+      this.graph.arcsFrom(nodeOf(range.first, 'phrase')),
+    );
+    this.history = this.path.history;
   }
 
   /**
@@ -78,16 +78,14 @@ export class Aligner {
    * them, the steps that replace them follow, over the same frames.
    */
   hear(heard: HeardSound, awaited: WordId): Step[] {
-    const {history} = this;
     const sound = leaningToText(heard);
     this.graph.expect(awaited, sound.frame - this.lastFrame >= BREATH);
     this.lastFrame = sound.certainty > 0.7 ? sound.frame : this.lastFrame;
-    history.add(sound);
-    history.setScoreBefore(history.count, this.beam.hear(sound).score);
-    const trail = this.betterPlace();
-    const steps = this.settle(trail?.from ?? history.count - LAG);
-    if (trail) {
-      this.follow(trail);
+    this.path.hear(sound);
+    const jump = this.betterPlace();
+    const steps = this.settle(jump?.trail.from ?? this.history.count - LAG);
+    if (jump) {
+      this.follow(jump);
     }
     return steps;
   }
@@ -116,7 +114,7 @@ export class Aligner {
 
   private freshVisits(): Visit[] {
     const visits: Visit[] = [];
-    let visit = this.beam.leader;
+    let visit = this.path.leader;
     for (; visit && !this.given.has(visit); visit = visit.previous) {
       visits.unshift(visit);
     }
@@ -140,7 +138,7 @@ export class Aligner {
   }
 
   /** A place beyond the graph's reach that explains the latest sounds far better. */
-  private betterPlace(): Trail | null {
+  private betterPlace(): Jump | null {
     const searching = this.history.misfitOfLast(MISFIT.sounds) > MISFIT.gain;
     if (searching) {
       this.locator ??= new Locator(this.history, ({word}) =>
@@ -149,27 +147,18 @@ export class Aligner {
           : JUMP.outside,
       );
     }
-    this.locator?.hear(searching);
-    const trail = this.locator?.found();
-    return trail && this.history.count - trail.from >= JUMP.sounds
-      ? trail
+    const jump = this.locator?.hear(searching);
+    return jump && this.history.count - jump.trail.from >= JUMP.sounds
+      ? jump
       : null;
   }
 
-  private follow({firstWord, word, from, score, gain}: Trail): void {
-    const {history} = this;
-    const first = Math.max(firstWord, surahAround(word).first);
-    this.beam = new Beam(this.graph, BEAM_WIDTH, {
-      arcs: [
-        {to: nodeOf(first), cost: 0},
-        {to: nodeOf(first + 1, 'aside'), cost: 0},
-      ],
-      at: from,
-      score: score - gain,
-    });
-    for (let at = from; at < history.count; at++) {
-      history.setScoreBefore(at + 1, this.beam.hear(history.at(at)).score);
-    }
+  private follow(jump: Jump): void {
+    const first = jump.trail.firstWordInSurah;
+    this.path.retrace(jump, [
+      {to: nodeOf(first), cost: 0},
+      {to: nodeOf(first + 1, 'aside'), cost: 0},
+    ]);
     this.locator?.clear();
   }
 }

@@ -8,6 +8,7 @@ import {
   QUARTER_SIGN,
   TOKEN_BREAK,
 } from './format';
+import {keepingLatest} from './keepingLatest';
 import {
   ayahOfWord,
   getAyah,
@@ -24,7 +25,7 @@ interface ReadPage {
   lineNos: number[];
 }
 
-const readPages = new Map<number, ReadPage>();
+const PAGES_KEPT = 16;
 
 function parsePage(number: number): ReadPage {
   const outline = getPageOutline(number);
@@ -58,14 +59,7 @@ function parsePage(number: number): ReadPage {
   return {page: {...outline, lines}, texts, lineNos};
 }
 
-function readPage(number: number): ReadPage {
-  let read = readPages.get(number);
-  if (!read) {
-    read = parsePage(number);
-    readPages.set(number, read);
-  }
-  return read;
-}
+const readPage = keepingLatest(PAGES_KEPT, parsePage);
 
 export function getPage(number: number): Page {
   return readPage(number).page;

@@ -44,7 +44,7 @@ export class Examiner {
     this.aligner = new Aligner(range);
     this.said = new SaidWords(onSaid);
     const judge = new Judge(this.tape, strictness, suspicion);
-    this.marker = new Marker(this.sheet, judge, this.said);
+    this.marker = new Marker(this.tape, this.sheet, judge, this.said);
     this.fresh = new Preview(this.sheet, judge);
   }
 

@@ -1,9 +1,12 @@
 import {ayahAround} from '../following/places';
 import {ayahOfWord, type AyahId, type WordId} from '../quran';
 import type {Step} from './Aligner';
+import {isInterjection} from './interjections';
 import type {Attempt, Judge} from './Judge';
 import type {Marksheet} from './Marksheet';
 import type {SaidWords} from './SaidWords';
+import type {Tape} from './Tape';
+import {breaksOff, isTry} from './tries';
 
 /** A stay at a place far from the awaited word. */
 interface Detour {
@@ -22,14 +25,15 @@ const NEAR_AYAHS = {before: 2, ahead: 3};
 const WIDEST_HOLE = 2;
 /** Whoever goes on for this many words after a long jump isn't coming back. */
 const WORDS_TO_STAY = 12;
-/** What passes for a try at the awaited word, as against a cough or talk. */
-const TRY = {fewestSounds: 3, mostSounds: 20, confidence: 0.7};
+/** A place further back than this is only recognised after several of its words. */
+const WORDS_IN_REACH = 10;
 
 /** Decides which words each step of the alignment is evidence about, and marks them. */
 export class Marker {
   detour: Detour | null = null;
   /** The student has carried on past the range. */
   isBeyond = false;
+  private readonly tape: Tape;
   private readonly sheet: Marksheet;
   private readonly judge: Judge;
   private readonly said: SaidWords;
@@ -40,7 +44,8 @@ export class Marker {
   /** The frame by which two words of the range had been said. */
   private begunAt = Infinity;
 
-  constructor(sheet: Marksheet, judge: Judge, said: SaidWords) {
+  constructor(tape: Tape, sheet: Marksheet, judge: Judge, said: SaidWords) {
+    this.tape = tape;
     this.sheet = sheet;
     this.judge = judge;
     this.said = said;
@@ -70,9 +75,13 @@ export class Marker {
     const {range, focus, results} = this.sheet;
     const {id, surah} = ayahAround(word);
     const opening = ayahAround(range.first);
+    // Once the range is begun, he may go back as far as he likes for a run-up.
+    const isRunUp =
+      id >= opening.id - NEAR_AYAHS.before ||
+      (this.begunAt < Infinity && !this.detour?.isFalseStart);
     return (
       surah === opening.surah &&
-      id >= opening.id - NEAR_AYAHS.before &&
+      isRunUp &&
       id <= ayahOfWord(Math.min(focus, range.last)) + NEAR_AYAHS.ahead &&
       (word <= range.last || results.length > 0)
     );
@@ -81,6 +90,9 @@ export class Marker {
   /** One word from further on is a wrong word. It is a skip only if he goes on from there. */
   private takeNear(step: Step): void {
     const {word, next, gain} = step;
+    if (next === word + 1 && word < this.sheet.focus - WORDS_IN_REACH) {
+      this.sheet.takeBackRedsAfter(step.from);
+    }
     const hole = word - Math.max(this.sheet.focus, this.due);
     const isInRun =
       next === null
@@ -99,7 +111,11 @@ export class Marker {
     // Sounds left over from a wrong word are no part of the next.
     const follows = word === this.due && !this.wasWrong;
     const attempt = judge.attempt(word, step, follows ? this.free : step.from);
-    if ((next === null || next <= word) && !this.standsAlone(attempt)) {
+    const goesOn = next !== null && next > word;
+    if (
+      (!goesOn && !this.standsAlone(attempt)) ||
+      this.isInterjection(step, word, attempt)
+    ) {
       return;
     }
     this.passOver(step, attempt.hearing.from);
@@ -141,7 +157,11 @@ export class Marker {
       return;
     }
     const attempt = this.judge.attempt(due, step, this.free);
-    if (isTry(attempt) && this.standsAlone(attempt)) {
+    if (
+      isTry(attempt) &&
+      this.standsAlone(attempt) &&
+      !this.isInterjection(step, due, attempt)
+    ) {
       sheet.mark(due, attempt.verdict, {...step, word: due});
       this.moveOn(due, attempt);
     }
@@ -198,31 +218,22 @@ export class Marker {
     return !isSpill && !breaksOff(attempt);
   }
 
+  /** If it was meant for the text after all, the next word shows the gap. */
+  private isInterjection(
+    step: Step,
+    word: WordId,
+    {verdict}: Attempt,
+  ): boolean {
+    const {tape, due, free} = this;
+    const isHarmless = word < due || (word === due && verdict.status !== 'red');
+    return (
+      !isHarmless && isInterjection(tape, {...step, word}, verdict, {due, free})
+    );
+  }
+
   private moveOn(word: WordId, {verdict, hearing}: Attempt): void {
     this.wasWrong = verdict.status === 'red';
     this.due = word + 1;
     this.free = hearing.to;
   }
-}
-
-/** A word that is only begun may be taken up again, which is no mistake. */
-function breaksOff({
-  verdict,
-  hearing: {form, cutShort, peaks},
-}: Attempt): boolean {
-  const fewest = verdict.status === 'red' ? TRY.fewestSounds : Infinity;
-  return (
-    (cutShort && verdict.status !== 'green') ||
-    peaks < Math.min(fewest, 0.6 * form.sounds.length)
-  );
-}
-
-function isTry(attempt: Attempt): boolean {
-  const {peaks, confidence} = attempt.hearing;
-  return (
-    attempt.verdict.status !== 'grey' &&
-    peaks >= TRY.fewestSounds &&
-    peaks <= TRY.mostSounds &&
-    confidence >= TRY.confidence
-  );
 }

@@ -132,6 +132,17 @@ export class Marksheet {
     }
   }
 
+  /** What was said from this frame on was an earlier passage, and no try at the last words. */
+  takeBackRedsAfter(frame: number): void {
+    const isMisjudged = (result?: WordResult): boolean =>
+      result?.status === 'red' &&
+      !isFixed(result) &&
+      (this.reds.get(result.wordId)?.until ?? 0) > frame;
+    while (isMisjudged(this.results.at(-1))) {
+      this.eraseFrom(this.results.length - 1);
+    }
+  }
+
   private get unmarked(): WordId {
     return this.range.first + this.results.length;
   }

@@ -1,7 +1,7 @@
 import type {Arc, Graph} from '../following/Beam';
 import {FATIHA, ayahAround, surahAround} from '../following/places';
 import {phraseSounds, readingsOf} from '../following/readings';
-import {toSounds, type PhraseName, type Sound} from '../pronunciation';
+import type {PhraseName, Sound} from '../pronunciation';
 import {AYAH_COUNT, getAyah, type WordId} from '../quran';
 import type {WordRange} from './range';
 
@@ -46,14 +46,11 @@ const COST = {
 /** Where two ayahs are the same, he said the one that was due and skipped afterwards. */
 const LATER_SKIP_BONUS = 0.001;
 
-/** What is said around a recitation, and is no mistake. In 1:1 the basmala is the text. */
-function phrasesAround({first}: WordRange): Sound[][] {
+/** What is said before a recitation, and is no mistake. In 1:1 the basmala is the text. */
+function openingsOf({first}: WordRange): Sound[][] {
   const names: PhraseName[] =
     first === FATIHA.first ? ['istiadha'] : ['istiadha', 'basmala'];
-  return [
-    ...names.map(phraseSounds),
-    ...['صaدaقaللAهuلعaظIم', 'ءaستaغفiرuللAه'].map(toSounds),
-  ];
+  return names.map(phraseSounds);
 }
 
 /** What a student may say next: go on, go back, skip, or say something else. */
@@ -66,7 +63,7 @@ export class RecitationGraph implements Graph {
 
   constructor(range: WordRange) {
     this.range = range;
-    this.phrases = phrasesAround(range);
+    this.phrases = openingsOf(range);
     this.home = range.first;
   }
 

@@ -54,14 +54,6 @@ describe('around the range', () => {
     expect(student.view.ended).toBe(true);
     expectFlawless(student);
   });
-
-  test('"sadaqa llahu l-azim" before End', () => {
-    const student = new Student('67:1-5')
-      .recite('67:1')
-      .sounds('صaدaقaللAهuلعaظIم')
-      .pause(1);
-    expect(student.presses('end').session.score).toBe(100);
-  });
 });
 
 describe('going back', () => {
@@ -85,6 +77,75 @@ describe('going back', () => {
       expectFlawless(new Student('67:1-9').recite('67:1-8').recite(again));
     },
   );
+
+  test.each(['38:13-17', '38:1-2'])('to %s, before the range', again => {
+    const {page, session} = new Student('38:17-19')
+      .recite('38:17')
+      .recite(again)
+      .recite('38:18-19');
+    expect(page).toMatch(/^[G ]+$/);
+    expect(mistakenWords(session)).toEqual([]);
+  });
+});
+
+describe('interjections', () => {
+  const SAYINGS = [
+    ['"sadaqa llah"', 'صaدaقaللAه'],
+    ['"sadaqa llahu l-azim"', 'صaدaقaللAهuلعaظIم'],
+    ['"astaghfiru llaha l-azim"', 'ءaستaغفiرuللAهaلعaظIم'],
+    ['"al-hamdu lillah"', 'ءaلحaمدuلiللAه'],
+    ['"subhana llah", misheard', 'صuبحAنaللA'],
+    ['"amin"', 'ءAمIن'],
+    ['"umm"', 'ءuمم'],
+    ['"ahem"', 'ءiحiم'],
+  ];
+
+  test.each(SAYINGS)('%s between two words', (_, said) => {
+    expectFlawless(
+      new Student('38:17-18', {blockUntilCorrected: true})
+        .says('38:17:1', '38:17:4')
+        .sounds(said)
+        .pause(1)
+        .says('38:17:5', '38:18:7'),
+    );
+  });
+
+  test.each(SAYINGS)('%s before End', (_, said) => {
+    const student = new Student('38:17-19').recite('38:17-18').sounds(said);
+    expect(student.pause(1).presses('end').page).toMatch(/^G+ G+ \.+$/);
+  });
+
+  test.each([
+    ['a stammer', ['سa', 'سa', 'سa'], 0.2],
+    ['a slow stammer', ['سa', 'سa', 'سa'], 0.9],
+    ['trying "wa" and "fa"', ['وa', 'فa'], 1],
+  ])('%s', (_, starts, gap) => {
+    const student = new Student('38:17-18').says('38:17:1', '38:18:1');
+    starts.forEach(start => student.sounds(start).pause(gap));
+    expectFlawless(student.pause(1).says('38:18:2', '38:18:7'));
+  });
+
+  test('a prostration of recitation', () => {
+    expectFlawless(
+      new Student('84:21-22')
+        .recite('84:21')
+        .say('takbir')
+        .sounds('سuبحAنaرaببiيaلءaعلA')
+        .pause(1)
+        .say('takbir')
+        .recite('84:22'),
+    );
+  });
+
+  test('a saying is judged where it is the text', () => {
+    expectFlawless(new Student('37:159').recite('37:159'));
+    expect(new Student('1:2').slips('1:2', {1: 'ءaلمuلكu'}).page).toBe('RGGG');
+  });
+
+  test("one in a word's place doesn't stand for the word", () => {
+    const student = new Student('112:1').says('112:1:1').sounds('ءuمم');
+    expect(student.pause(1).says('112:1:3', '112:1:4').page).toBe('GRGG');
+  });
 
   test('a cough, or a word to somebody else', () => {
     expectFlawless(

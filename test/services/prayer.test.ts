@@ -166,6 +166,22 @@ describe('a prayer', () => {
       );
     },
   );
+
+  test('a recording that a full disk cut short is dropped, and the prayer is kept', async () => {
+    const app = await launch({...createFakePorts(), random: () => 0});
+    await app.consent.decide({agreed: true, childAgreed: false});
+    const live = await app.prayer.start();
+    await app.say(new Script().recite('1:2-7'));
+    app.files.fault = 'full';
+    await app.say(new Script().recite('112:1-4'));
+    app.files.fault = null;
+    expect(app.files.pieces.size).toBe(1);
+    expect(await live.stop()).toMatchObject({
+      audioPath: null,
+      rakahs: [{segments: [segment('112:1-4')]}],
+    });
+    expect(app.files.pieces.size).toBe(0);
+  });
 });
 
 describe('after a kill', () => {

@@ -71,10 +71,15 @@ export class LivePrayer {
   private async finish(): Promise<PrayerSession | null> {
     // Whatever goes wrong with the last frames, the night is still saved.
     await this.run.stop().catch(() => {});
-    await this.recorder?.close();
+    const recorded = await this.recorder?.close();
     if (!this.listened) {
       await this.deps.records.delete('prayer', this.id);
       return null;
+    }
+    if (recorded === false) {
+      // Cut short by a full disk, it no longer matches the text, and the session needs its room.
+      await this.deps.recordings.remove(this.id).catch(() => {});
+      return conclude(this.deps, {...this.session(), audioPath: null});
     }
     return conclude(this.deps, this.session());
   }

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import {BACKLOG_SAMPLES, CATCH_UP_BLOCKS} from '../../src/model/audio/Backlog';
-import {BLOCK_SAMPLES, FRAME_SAMPLES} from '../../src/model/audio/frame';
+import {
+  BLOCK_SAMPLES,
+  FRAME_SAMPLES,
+  SAMPLE_RATE,
+} from '../../src/model/audio/frame';
 import {createListening} from '../../src/services/listening';
 import {FakeDevice} from '../standins/device';
 import {FakeMicrophone, settle, tone} from '../standins/microphone';
@@ -21,7 +25,7 @@ function build() {
     streams: 0,
     loads: true,
     runs: true,
-    delay: Promise.resolve(),
+    delay: (_samples: Float32Array): Promise<unknown> => Promise.resolve(),
   };
   const recogniser = {
     async open() {
@@ -31,7 +35,7 @@ function build() {
       model.streams++;
       return {
         async hear(samples: Float32Array) {
-          await model.delay;
+          await model.delay(samples);
           if (!model.runs) {
             throw new Error('Out of memory');
           }
@@ -101,7 +105,7 @@ describe('the audio', () => {
   test('is caught up in bigger blocks after a stall', async () => {
     const {microphone, model, heard} = await listeningApp();
     const stall = gate();
-    model.delay = stall.closed;
+    model.delay = () => stall.closed;
     await microphone.play(2.4);
     stall.open();
     await settle();
@@ -114,7 +118,7 @@ describe('the audio', () => {
   test('never queues without bound: the oldest is dropped, and the gap is reported', async () => {
     const {microphone, model, heard} = await listeningApp();
     const stall = gate();
-    model.delay = stall.closed;
+    model.delay = () => stall.closed;
     await microphone.play(125);
     stall.open();
     await settle();
@@ -124,6 +128,30 @@ describe('the audio', () => {
     );
     expect(heard.samples).toBe(heard.frames * FRAME_SAMPLES);
   });
+
+  test.each([
+    ['takes 300 ms a call loses nothing', () => 300, 1, false],
+    ['needs 2 s a second skips ahead', seconds => 2000 * seconds, 12, true],
+  ])(
+    'on a phone whose model %s, and never falls further behind',
+    async (_, milliseconds, mostSeconds, skips) => {
+      const {microphone, model, heard} = await listeningApp();
+      let [now, longestLag] = [0, 0];
+      model.delay = async samples => {
+        const time = milliseconds(samples.length / SAMPLE_RATE);
+        await new Promise(resolve => setTimeout(resolve, time));
+        longestLag = Math.max(longestLag, now - samples.at(-1)!);
+      };
+      // Each sample tells the time at which it was said.
+      for (now = 0.12; now < 120; now += 0.12) {
+        microphone.deliver(new Float32Array(BLOCK_SAMPLES).fill(now));
+        await wait(0.12);
+      }
+      expect(longestLag).toBeGreaterThan(0.12);
+      expect(longestLag).toBeLessThan(mostSeconds);
+      expect(heard.gapsAt.length > 0).toBe(skips);
+    },
+  );
 });
 
 describe('the microphone', () => {

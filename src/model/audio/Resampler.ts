@@ -80,7 +80,10 @@ class Filter {
   }
 }
 
-/** Turns a stream of any rate into 16 kHz. The rate may change between two pushes. */
+/**
+ * Turns a stream of any rate into 16 kHz. The rate may change between two pushes.
+ * A phone's recorder converts natively, so its samples pass untouched; a browser's need the filter.
+ */
 export class Resampler {
   private readonly emit: (samples: Float32Array) => void;
   private rate = SAMPLE_RATE;

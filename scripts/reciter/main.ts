@@ -1,8 +1,11 @@
 /** `npm run reciter -- FOLDER`: packs a reciter's recordings for "How it is read". */
 import {basename, join, resolve} from 'node:path';
+import {runCommand} from '../../server/command';
 import {AYAH_COUNT} from '../../src/model/quran';
 import {ROOT} from '../assets/files';
+import {listen} from './listen';
 import {packReciter} from './packReciter';
+import {MOST_PACK_BYTES} from './size';
 
 const PACK = 'src/assets/reciter';
 const PROGRESS_LINES = 20;
@@ -15,6 +18,8 @@ async function main(args: string[]): Promise<void> {
     // npm runs a script in the project's root, wherever it was typed.
     folder: resolve(process.env.INIT_CWD ?? '.', args[0]),
     target: join(ROOT, PACK),
+    mostBytes: MOST_PACK_BYTES,
+    listen,
     onProgress(step, done, total) {
       if (done % Math.ceil(total / PROGRESS_LINES) === 0 || done === total) {
         console.log(`${step}: ${done} of ${total}`);
@@ -29,7 +34,4 @@ async function main(args: string[]): Promise<void> {
   );
 }
 
-main(process.argv.slice(2)).catch(error => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(() => main(process.argv.slice(2)));

@@ -1,5 +1,6 @@
 import {
   mkdirSync,
+  readFileSync,
   readdirSync,
   renameSync,
   rmSync,
@@ -9,8 +10,8 @@ import {
 import {availableParallelism} from 'node:os';
 import {join, relative} from 'node:path';
 import {Readable} from 'node:stream';
-import {FRAME_SECONDS, type Frame} from '../../src/model/audio/frame';
-import {getAyah} from '../../src/model/quran';
+import {fromPcm} from '../../src/model/audio/pcm';
+import {getAyah, type AyahId} from '../../src/model/quran';
 import {
   PACK_VERSION,
   audioFile,
@@ -18,15 +19,24 @@ import {
   type AyahTimes,
   type SurahIndex,
 } from '../../src/model/reciter/pack';
-import {hearFiles, type Model} from '../hearing';
-import {bitRateFor, encode, requireEncoder} from './encode';
+import {
+  convert,
+  inBatches,
+  requireEncoder,
+  secondsIn,
+  toOpus,
+  toPcmFile,
+} from './ffmpeg';
+import {bitRateFor} from './size';
 import {findSources, type Rejected, type Source} from './sources';
-import {timeAyah} from './timing';
 
 export interface PackOptions {
   folder: string;
   target: string;
-  onProgress(step: 'Listening' | 'Encoding', done: number, total: number): void;
+  mostBytes: number;
+  /** The times of the ayah and its words, or why the samples are not that ayah. */
+  listen(ayah: AyahId, samples: Float32Array): Promise<AyahTimes | string>;
+  onProgress(step: 'Measuring' | 'Packing', done: number, total: number): void;
   onRejected(rejected: Rejected): void;
 }
 
@@ -37,53 +47,79 @@ export interface PackSummary {
   bytes: number;
 }
 
-interface Timed extends Source {
-  times: AyahTimes;
+interface Measured extends Source {
   seconds: number;
 }
 
-async function framesOf(file: string, model: Model): Promise<Frame[]> {
-  const frames: Frame[] = [];
-  for await (const block of hearFiles([file], model)) {
-    frames.push(...block.frames);
-  }
-  return frames;
+interface Timed extends Measured {
+  times: AyahTimes;
 }
 
-/** The checker is asked only about the files that the quicker listener doubts. */
-async function listen(
-  source: Source,
-  {onRejected}: PackOptions,
-): Promise<Timed[]> {
-  const {file, ayah} = source;
-  let reason = '';
-  try {
-    for (const model of ['listener', 'checker'] as const) {
-      const frames = await framesOf(file, model);
-      const times = timeAyah(ayah, frames);
-      if (typeof times !== 'string') {
-        return [{...source, times, seconds: frames.length * FRAME_SECONDS}];
-      }
-      reason = times;
-    }
-  } catch (error) {
-    reason = (error as Error).message.replace(file, 'it');
-  }
-  onRejected({file, reason});
-  return [];
+function secondsOf(sources: readonly Measured[]): number {
+  return sources.reduce((sum, {seconds}) => sum + seconds, 0);
 }
 
+/** Gives the results in order, and works only a few batches ahead of their reader. */
 function onAllCores<Item, Result>(
-  items: Item[],
-  work: (item: Item) => Promise<Result>,
-  onProgress: (done: number, total: number) => void,
-): Promise<Result[]> {
+  items: readonly Item[],
+  work: (batch: Item[]) => Promise<Result[]>,
+): AsyncIterable<Result> {
+  return Readable.from(inBatches(items)).flatMap(work, {
+    concurrency: availableParallelism(),
+  });
+}
+
+async function measure(
+  sources: Source[],
+  {onProgress, onRejected}: PackOptions,
+): Promise<Measured[]> {
+  const lengths = onAllCores(sources, batch =>
+    secondsIn(batch.map(({file}) => file)),
+  );
+  const measured: Measured[] = [];
   let done = 0;
-  const counted = (item: Item) =>
-    work(item).finally(() => onProgress(++done, items.length));
-  return Readable.from(items)
-    .map(counted, {concurrency: availableParallelism()})
-    .toArray();
+  for await (const seconds of lengths) {
+    const {file, ayah} = sources[done];
+    if (seconds === 0) {
+      onRejected({file, reason: "it isn't audio that ffmpeg can read"});
+    } else {
+      measured.push({file, ayah, seconds});
+    }
+    onProgress('Measuring', ++done, sources.length);
+  }
+  return measured;
+}
+
+/** Each file is decoded once, for both the pack and the models. */
+async function encodeAndTime(
+  sources: Measured[],
+  {draft, bitRate}: {draft: string; bitRate: number},
+  {listen, onProgress, onRejected}: PackOptions,
+): Promise<Timed[]> {
+  const opusOf = ({ayah}: Source): string => join(draft, audioFile(ayah));
+  const pcmOf = (source: Source): string => `${opusOf(source)}.pcm`;
+  const jobOf = (source: Source) => ({
+    file: source.file,
+    outputs: [toOpus(opusOf(source), bitRate), toPcmFile(pcmOf(source))],
+  });
+  const encoded = onAllCores(sources, batch =>
+    convert(batch.map(jobOf)).then(() => batch),
+  );
+  const timed: Timed[] = [];
+  let done = 0;
+  for await (const source of encoded) {
+    const samples = fromPcm(readFileSync(pcmOf(source)));
+    const times = await listen(source.ayah, samples);
+    rmSync(pcmOf(source));
+    if (typeof times === 'string') {
+      rmSync(opusOf(source));
+      onRejected({file: source.file, reason: times});
+    } else {
+      timed.push({...source, times});
+    }
+    onProgress('Packing', ++done, sources.length);
+  }
+  return timed;
 }
 
 function writeIndexes(timed: readonly Timed[], folder: string): void {
@@ -99,20 +135,29 @@ function writeIndexes(timed: readonly Timed[], folder: string): void {
   );
 }
 
+function bytesIn(folder: string): number {
+  return readdirSync(folder).reduce(
+    (sum, name) => sum + statSync(join(folder, name)).size,
+    0,
+  );
+}
+
 /** The folder is replaced only once `fill` has succeeded. */
-async function replaceFolder(
+async function replaceFolder<Result>(
   target: string,
-  fill: (draft: string) => Promise<void>,
-): Promise<void> {
+  fill: (draft: string) => Promise<Result>,
+): Promise<Result> {
   const draft = `${target}.draft`;
+  // After a failure, other runs of ffmpeg may still be adding files.
   const remove = (folder: string) =>
-    rmSync(folder, {recursive: true, force: true});
+    rmSync(folder, {recursive: true, force: true, maxRetries: 3});
   remove(draft);
   mkdirSync(draft, {recursive: true});
   try {
-    await fill(draft);
+    const result = await fill(draft);
     remove(target);
     renameSync(draft, target);
+    return result;
   } finally {
     remove(draft);
   }
@@ -120,7 +165,7 @@ async function replaceFolder(
 
 /** Replaces the pack at `target` with the folder's recordings. */
 export async function packReciter(options: PackOptions): Promise<PackSummary> {
-  const {folder, target, onProgress} = options;
+  const {folder, target, mostBytes} = options;
   if (!relative(target, folder).startsWith('..')) {
     throw new Error(
       `The pack replaces ${target}. Move the recordings out of it first.`,
@@ -129,29 +174,20 @@ export async function packReciter(options: PackOptions): Promise<PackSummary> {
   const {sources, rejected} = findSources(folder);
   await requireEncoder();
   rejected.forEach(options.onRejected);
-  const timed = (
-    await onAllCores(
-      sources,
-      source => listen(source, options),
-      (...count) => onProgress('Listening', ...count),
-    )
-  ).flat();
-  if (timed.length === 0) {
-    throw new Error('No file matches its ayah, so the pack is unchanged.');
-  }
-  const seconds = timed.reduce((sum, each) => sum + each.seconds, 0);
-  const bitRate = bitRateFor(seconds);
-  await replaceFolder(target, async draft => {
-    await onAllCores(
-      timed,
-      ({file, ayah}) => encode(file, join(draft, audioFile(ayah)), bitRate),
-      (...count) => onProgress('Encoding', ...count),
-    );
+  const measured = await measure(sources, options);
+  const bitRate = bitRateFor(secondsOf(measured), mostBytes);
+  return replaceFolder(target, async draft => {
+    const timed = await encodeAndTime(measured, {draft, bitRate}, options);
+    if (timed.length === 0) {
+      throw new Error('No file matches its ayah, so the pack is unchanged.');
+    }
     writeIndexes(timed, draft);
+    const bytes = bytesIn(draft);
+    if (bytes > mostBytes) {
+      throw new Error(
+        "The recordings are longer than their headers say, and don't fit. Convert them to wav first.",
+      );
+    }
+    return {ayahs: timed.length, seconds: secondsOf(timed), bitRate, bytes};
   });
-  const bytes = readdirSync(target).reduce(
-    (sum, name) => sum + statSync(join(target, name)).size,
-    0,
-  );
-  return {ayahs: timed.length, seconds, bitRate, bytes};
 }

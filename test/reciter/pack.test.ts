@@ -10,7 +10,9 @@ import {
 } from 'node:fs';
 import {tmpdir} from 'node:os';
 import {basename, join} from 'node:path';
-import {packReciter} from '../../scripts/reciter/packReciter';
+import {listen} from '../../scripts/reciter/listen';
+import {packReciter, type PackOptions} from '../../scripts/reciter/packReciter';
+import {MOST_PACK_BYTES} from '../../scripts/reciter/size';
 import {findSources} from '../../scripts/reciter/sources';
 import {ayahKey} from '../../src/model/quran';
 import {clipsOf, indexFile} from '../../src/model/reciter/pack';
@@ -36,12 +38,15 @@ afterEach(() => rmSync(root, {recursive: true}));
 const touch = (...names: string[]) =>
   names.forEach(name => writeFileSync(join(folder, name), 'text'));
 
-function pack(from = folder) {
+function pack(options: Partial<PackOptions> = {}) {
   return packReciter({
-    folder: from,
+    folder,
     target,
+    mostBytes: MOST_PACK_BYTES,
+    listen,
     onProgress: () => {},
     onRejected: ({file, reason}) => (rejected[basename(file)] = reason),
+    ...options,
   });
 }
 
@@ -68,9 +73,11 @@ describe('the folder', () => {
   });
 
   test('is refused with the cause, and the old pack stays', async () => {
-    await expect(pack(join(root, 'nowhere'))).rejects.toThrow("isn't a folder");
+    await expect(pack({folder: join(root, 'nowhere')})).rejects.toThrow(
+      "isn't a folder",
+    );
     await expect(pack()).rejects.toThrow('has no mp3');
-    await expect(pack(target)).rejects.toThrow('Move the recordings');
+    await expect(pack({folder: target})).rejects.toThrow('Move the recordings');
     touch('001001.mp3', '001001.wav');
     await expect(pack()).rejects.toThrow('name the same ayah');
     expect(readdirSync(target)).toEqual(['old.json']);
@@ -111,7 +118,7 @@ describe('looking a word up', () => {
 
     test('are packed from every format, and wrong files are named', async () => {
       copyFileSync(alafasy('001002'), join(folder, '001002.opus'));
-      for (const name of ['001004.mp3', '001005.m4a', '001006.wav']) {
+      for (const name of ['001004.MP3', '001005.m4a', '001006.wav']) {
         execFileSync('ffmpeg', [
           '-v',
           'error',
@@ -123,10 +130,12 @@ describe('looking a word up', () => {
         ]);
       }
       copyFileSync(alafasy('001002'), join(folder, '001007.opus'));
-      touch('114001.mp3');
+      touch('114001.mp3', 'Thumbs.db');
+      mkdirSync(join(folder, '001003.mp3'));
 
       expect(await pack()).toMatchObject({ayahs: 4, bitRate: 32000});
       expect(rejected).toEqual({
+        '001003.mp3': expect.stringContaining("isn't audio"),
         '001007.opus': expect.stringContaining("ayah's 9 words"),
         '114001.mp3': expect.stringContaining("isn't audio"),
       });
@@ -142,6 +151,28 @@ describe('looking a word up', () => {
         const {fromSeconds, toSeconds} = clipsOf(index, word)!.word;
         expect(toSeconds - fromSeconds).toBeGreaterThan(0.3);
       }
+    });
+
+    test('that are too long are refused before any is heard', async () => {
+      const heard = jest.fn();
+      copyFileSync(alafasy('001002'), join(folder, '001002.opus'));
+      await expect(pack({mostBytes: 1000, listen: heard})).rejects.toThrow(
+        'a pack holds at most',
+      );
+      expect(heard).not.toHaveBeenCalled();
+    });
+
+    test('leave the old pack when the run fails, and take nothing from a killed run', async () => {
+      copyFileSync(alafasy('001002'), join(folder, '001002.opus'));
+      await expect(
+        pack({listen: () => Promise.reject(new Error("won't load"))}),
+      ).rejects.toThrow("won't load");
+      expect(readdirSync(target)).toEqual(['old.json']);
+
+      mkdirSync(`${target}.draft`);
+      writeFileSync(join(`${target}.draft`, '001003.opus'), 'half');
+      await pack();
+      expect(readdirSync(target)).toEqual(['001.json', '001002.opus']);
     });
 
     test('that all mismatch leave the old pack', async () => {

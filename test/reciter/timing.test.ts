@@ -1,4 +1,4 @@
-import {bitRateFor, MOST_PACK_BYTES} from '../../scripts/reciter/encode';
+import {bitRateFor, MOST_PACK_BYTES} from '../../scripts/reciter/size';
 import {timeAyah} from '../../scripts/reciter/timing';
 import {parseAyahKey} from '../../src/model/quran';
 import type {AyahTimes} from '../../src/model/reciter/pack';
@@ -67,7 +67,8 @@ test.each([
 });
 
 test('the bit rate falls so that a whole Quran fits, down to a floor', () => {
-  expect(bitRateFor(3600)).toBe(32000);
-  expect((bitRateFor(30 * 3600) * 30 * 3600) / 8).toBeLessThan(MOST_PACK_BYTES);
-  expect(() => bitRateFor(60 * 3600)).toThrow('at most 35 hours');
+  const rateFor = (hours: number) => bitRateFor(hours * 3600, MOST_PACK_BYTES);
+  expect(rateFor(1)).toBe(32000);
+  expect((rateFor(30) * 30 * 3600) / 8).toBeLessThan(MOST_PACK_BYTES);
+  expect(() => rateFor(60)).toThrow('60.0 hours, and a pack holds at most 35');
 });

@@ -1,4 +1,5 @@
 import {framesIn, type Frame} from '../audio/frame';
+import {soundIndex} from '../following/soundIndex';
 import type {WordId} from '../quran';
 import {Aligner} from './Aligner';
 import type {Suspicion} from './Ear';
@@ -40,6 +41,8 @@ export class Examiner {
     suspicion,
     onSaid,
   }: Options) {
+    // Left to the first slip, building it would freeze the page in mid-recitation.
+    soundIndex();
     this.sheet = new Marksheet(range, correcting);
     this.aligner = new Aligner(range);
     this.said = new SaidWords(onSaid);

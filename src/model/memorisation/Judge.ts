@@ -126,7 +126,8 @@ export class Judge {
   }
 
   private followsBreak({to}: Stretch): boolean {
-    return this.tape.isBroken({from: this.sureAt + 1, to: to + NEIGHBOURS});
+    // The listener runs late, so a word from before the break may come just after its mark.
+    return this.tape.isBroken(widened({from: this.sureAt, to}));
   }
 
   private verdictOn(word: WordId, hearing: Hearing): Verdict {

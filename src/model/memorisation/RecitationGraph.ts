@@ -109,12 +109,15 @@ export class RecitationGraph implements Graph {
       ...COST.back.map((cost, i) => ({to: next - 1 - i, cost})),
       ...ayahOpenings(Math.min(next, surah.last)),
     ];
+    const phrase = {
+      to: nodeOf(next, 'phrase'),
+      cost: isOpening ? COST.openingPhrase : COST.phrase,
+    };
+    // The phrases are long to search, and nobody begins one in mid-breath.
+    const mayOpen = isOpening || this.afterBreath || kind === 'phrase';
     return [
       {to: nodeOf(next, 'aside'), cost: isOpening ? 0 : COST.aside},
-      {
-        to: nodeOf(next, 'phrase'),
-        cost: isOpening ? COST.openingPhrase : COST.phrase,
-      },
+      ...(mayOpen ? [phrase] : []),
       ...toWordsWithin(surah, words),
     ];
   }

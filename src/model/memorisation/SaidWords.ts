@@ -1,7 +1,6 @@
 import type {Form} from '../pronunciation';
 import type {WordId} from '../quran';
 import type {Attempt} from './Judge';
-import type {Verdict} from './result';
 import type {Stretch} from './Tape';
 
 /** One attempt at a word, from its first sound's frame to just after its last sound's. */
@@ -10,32 +9,32 @@ export interface SaidWord extends Stretch {
   form: Form;
 }
 
-export type OnSaid = (said: SaidWord, verdict: Verdict) => void;
+export type OnSaid = (said: SaidWord) => void;
 
 /** Reports attempts in the order said, each once, though the aligner may give one again. */
 export class SaidWords {
   private readonly onSaid?: OnSaid;
-  private held: Parameters<OnSaid> | null = null;
+  private held: SaidWord | null = null;
   private reportedUntil = 0;
 
   constructor(onSaid?: OnSaid) {
     this.onSaid = onSaid;
   }
 
-  add(word: WordId, {verdict, hearing: {form, from, to}}: Attempt): void {
+  add(word: WordId, {hearing: {form, from, to}}: Attempt): void {
     const middle = (from + to) / 2;
-    if (this.held && middle >= this.held[0].to) {
+    if (this.held && middle >= this.held.to) {
       this.flush();
     }
     if (middle >= this.reportedUntil) {
-      this.held = [{word, form, from, to}, verdict];
+      this.held = {word, form, from, to};
     }
   }
 
   flush(): void {
     if (this.held) {
-      this.reportedUntil = this.held[0].to;
-      this.onSaid?.(...this.held);
+      this.reportedUntil = this.held.to;
+      this.onSaid?.(this.held);
       this.held = null;
     }
   }

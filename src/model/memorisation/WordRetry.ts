@@ -1,7 +1,9 @@
 import {framesIn, type Frame} from '../audio/frame';
 import type {WordId} from '../quran';
 import {Examiner} from './Examiner';
+import {isFilledPause} from './interjections';
 import {Judge} from './Judge';
+import {isMistake} from './mistakes';
 import {MATCHED, isFixed, type Verdict, type WordResult} from './result';
 import {scoreOf} from './score';
 import type {RecitationSession, Strictness} from './session';
@@ -38,10 +40,9 @@ export class WordRetry {
 
   /** Null when nothing was said. */
   finish(): Verdict | null {
-    const {sheet, tape} = this.examiner;
+    const {tape} = this.examiner;
     this.examiner.finish();
-    const [found] = sheet.results;
-    if (found?.status === 'green') {
+    if (this.isRight()) {
       return MATCHED;
     }
     return this.hasSpoken()
@@ -49,9 +50,17 @@ export class WordRetry {
       : null;
   }
 
+  private isRight(): boolean {
+    return this.examiner.sheet.resultOf(this.word)?.status === 'green';
+  }
+
   private hasSpoken(): boolean {
     const {tape} = this.examiner;
-    return tape.soundsOf({from: 0, to: tape.length}).filter(isFirm).length > 1;
+    const said = tape.soundsOf({from: 0, to: tape.length}).filter(isFirm);
+    return (
+      this.isRight() ||
+      (said.length > 1 && !isFilledPause(said.map(({likeliest}) => likeliest)))
+    );
   }
 }
 
@@ -61,7 +70,7 @@ function retried(result: WordResult, verdict: Verdict): WordResult {
     return {
       ...result,
       status: 'green',
-      reason: {code: 'saidAgain'},
+      reason: {code: isMistake(result) ? 'saidAgain' : 'matched'},
       retried: true,
       tajweedNotes: [],
     };

@@ -65,6 +65,10 @@ function isSaying({sounds}: Breath, end: number): boolean {
   });
 }
 
+export function isFilledPause(sounds: readonly Sound[]): boolean {
+  return FILLED_PAUSE.test(toSymbols(sounds));
+}
+
 /** Feeling for a word: a filled pause, a lone syllable, or its first sounds again and again. */
 function isHesitation({sounds, end}: Breath, word: WordId): boolean {
   const said = toSymbols(sounds.slice(0, end));
@@ -73,7 +77,7 @@ function isHesitation({sounds, end}: Breath, word: WordId): boolean {
     starts.every(start => toSymbols(reading).startsWith(said[0] + start));
   return (
     sounds.length <= SYLLABLE ||
-    FILLED_PAUSE.test(said) ||
+    isFilledPause(sounds.slice(0, end)) ||
     (starts.length > 1 && readingsOf(word).some(isStammerOf))
   );
 }

@@ -10,9 +10,10 @@ export interface RepeatedMistake {
   sessionId: string;
 }
 
-/** A word that was put right is still worth going over. */
-export function isMistake({status, retried}: WordResult): boolean {
-  return status === 'red' || status === 'amber' || retried;
+/** A word that was put right is still worth going over, unlike a grey one that was only heard again. */
+export function isMistake({status, retried, reason}: WordResult): boolean {
+  const wasPutRight = retried && reason.code !== 'matched';
+  return status === 'red' || status === 'amber' || wasPutRight;
 }
 
 export function mistakenWords({

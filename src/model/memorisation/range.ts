@@ -1,4 +1,5 @@
-import {ayahId, getAyah, type WordId} from '../quran';
+import {lastWordOf} from '../following/places';
+import {ayahId, getAyah, isAyah, type WordId} from '../quran';
 
 export interface Passage {
   surah: number;
@@ -12,6 +13,10 @@ export interface WordRange {
   last: WordId;
 }
 
+export function isPassage({surah, fromAyah, toAyah}: Passage): boolean {
+  return isAyah(surah, fromAyah) && isAyah(surah, toAyah) && fromAyah <= toAyah;
+}
+
 /** Throws a RangeError when the passage isn't in the Quran or runs backwards. */
 export function rangeOf({surah, fromAyah, toAyah}: Passage): WordRange {
   const from = getAyah(ayahId(surah, fromAyah));
@@ -19,5 +24,5 @@ export function rangeOf({surah, fromAyah, toAyah}: Passage): WordRange {
   if (fromAyah > toAyah) {
     throw new RangeError(`${surah}:${fromAyah}-${toAyah} runs backwards`);
   }
-  return {first: from.firstWord, last: to.firstWord + to.wordCount - 1};
+  return {first: from.firstWord, last: lastWordOf(to)};
 }

@@ -1,8 +1,5 @@
 import {z} from 'zod';
-import {tajweedNoteSchema} from '../tajweed/note';
-
-/** One bare Arabic letter. */
-const letter = z.string().length(1);
+import {letter, tajweedNoteSchema} from '../tajweed/note';
 
 /** Stored as a code with values, so that it follows the interface's language. */
 const reasonSchema = z.discriminatedUnion('code', [

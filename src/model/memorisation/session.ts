@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {isAyah} from '../quran';
-import {rangeOf, type Passage} from './range';
+import {isPassage, rangeOf, type Passage} from './range';
 import {wordResultSchema, type WordResult} from './result';
 
 export const STRICTNESSES = ['easy', 'normal', 'strict'] as const;
@@ -15,10 +15,6 @@ const setup = {
   isChild: z.boolean(),
 };
 
-function isRange({surah, fromAyah, toAyah}: Passage): boolean {
-  return isAyah(surah, fromAyah) && isAyah(surah, toAyah) && fromAyah <= toAyah;
-}
-
 function resultsFitRange(session: Passage & {results: WordResult[]}): boolean {
   const {first, last} = rangeOf(session);
   return session.results.every(
@@ -30,7 +26,7 @@ export const placeSchema = z
   .object({surah: z.int(), ayah: z.int()})
   .refine(({surah, ayah}) => isAyah(surah, ayah));
 
-export const recitationSetupSchema = z.object(setup).refine(isRange);
+export const recitationSetupSchema = z.object(setup).refine(isPassage);
 
 export const recitationSessionSchema = z
   .object({
@@ -51,7 +47,7 @@ export const recitationSessionSchema = z
     /** The app was killed while listening, and this is what had been saved. */
     recovered: z.boolean(),
   })
-  .refine(session => isRange(session) && resultsFitRange(session));
+  .refine(session => isPassage(session) && resultsFitRange(session));
 
 export type RecitationSetup = z.infer<typeof recitationSetupSchema>;
 export type RecitationSession = z.infer<typeof recitationSessionSchema>;

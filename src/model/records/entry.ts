@@ -1,10 +1,11 @@
 import {z} from 'zod';
 import {mistakenWords} from '../memorisation/mistakes';
+import {isPassage} from '../memorisation/range';
 import {placeSchema, type RecitationSession} from '../memorisation/session';
 import {segmentSchema} from '../prayer/rakah';
 import {WORD_COUNT} from '../quran';
 import {mainPassage} from './passages';
-import {isPassage, type PrayerSession} from './prayerSession';
+import type {PrayerSession} from './prayerSession';
 
 export interface Sessions {
   prayer: PrayerSession;
@@ -47,7 +48,6 @@ export const entrySchema = z.discriminatedUnion('kind', [
 
 export type Entry = z.infer<typeof entrySchema>;
 export type PrayerEntry = Extract<Entry, {kind: 'prayer'}>;
-export type RecitationEntry = Extract<Entry, {kind: 'recitation'}>;
 
 export function entryOf(session: Session): Entry {
   const {id, startedAt} = session;

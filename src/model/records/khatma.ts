@@ -1,13 +1,10 @@
 import {z} from 'zod';
+import {placeSchema} from '../memorisation/session';
 import {pastFatiha, type KhatmaMove} from '../prayer/khatmaMove';
 import {refOf, type AyahRef} from '../prayer/rakah';
 import {ayahId, getAyah, isAyah, WORD_COUNT, type AyahId} from '../quran';
 
 export const KHATMA_KINDS = ['tarawih', 'qiyam'] as const;
-
-const placeSchema = z
-  .object({surah: z.int(), ayah: z.int()})
-  .refine(({surah, ayah}) => isAyah(surah, ayah));
 
 export const khatmaSchema = z
   .object({

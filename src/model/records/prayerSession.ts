@@ -1,11 +1,8 @@
 import {z} from 'zod';
-import {rakahSchema, type Rakah, type Segment} from '../prayer/rakah';
+import {isPassage} from '../memorisation/range';
+import {rakahSchema, type Rakah} from '../prayer/rakah';
 import {isAyah} from '../quran';
 import {khatmaUpdateSchema} from './khatma';
-
-export function isPassage({surah, fromAyah, toAyah}: Segment): boolean {
-  return isAyah(surah, fromAyah) && isAyah(surah, toAyah);
-}
 
 function namesRealAyahs({segments, passedOver, slips}: Rakah): boolean {
   return (

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 /** One bare Arabic letter. */
-const letter = z.string().length(1);
+export const letter = z.string().length(1);
 /** A length in the reciter's own short syllables, to the nearest half. */
 const counts = z.number().nonnegative();
 const vowel = z.enum(['fatha', 'kasra', 'damma']);
@@ -33,4 +33,3 @@ export const tajweedNoteSchema = z.discriminatedUnion('code', [
 ]);
 
 export type TajweedNote = z.infer<typeof tajweedNoteSchema>;
-export type TajweedRule = TajweedNote['rule'];

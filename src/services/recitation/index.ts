@@ -1,11 +1,11 @@
-import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {StoreApi} from 'zustand/vanilla';
 import {
   recitationSetupSchema,
   type RecitationSession,
   type RecitationSetup,
 } from '../../model/memorisation/session';
 import type {WordId} from '../../model/quran';
-import type {Documents} from '../storage';
+import {createStoredState, type Documents} from '../storage';
 import {RecitationRun, type RunDeps} from './RecitationRun';
 import {sayAgain, type Retry} from './sayAgain';
 
@@ -42,15 +42,12 @@ export function createRecitation(
     version: 1,
     schema: recitationSetupSchema,
   });
-  const setup = createStore(() => FIRST_SETUP);
+  const {store: setup, load, change} = createStoredState(document, FIRST_SETUP);
   let run: RecitationRun | undefined;
 
   return {
     setup,
-
-    async load() {
-      setup.setState((await document.read()) ?? {});
-    },
+    load,
 
     choose(changes) {
       const {data} = recitationSetupSchema.safeParse({
@@ -58,8 +55,9 @@ export function createRecitation(
         ...changes,
       });
       if (data) {
-        setup.setState(data);
-        document.write(data);
+        // The edit may be made again on another range, so it sets a whole one.
+        const {surah, fromAyah, toAyah} = data;
+        change(() => ({...changes, surah, fromAyah, toAyah}));
       }
       return data !== undefined;
     },

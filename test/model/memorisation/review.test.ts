@@ -194,6 +194,17 @@ describe('Say it again slowly', () => {
     },
   );
 
+  test('a grey word that is heard at last was no mistake', () => {
+    const {session} = new Student('112:1').slips(
+      '112:1',
+      {3: 'للAهu'},
+      {confidence: 0.35},
+    );
+    const after = withRetry(session, THIRD, MATCHED);
+    expect(after.results[2]).toMatchObject({status: 'green', retried: true});
+    expect(mistakenWords(after)).toEqual([]);
+  });
+
   test('wrong again, it stays red with what was heard', () => {
     const session = withRetry(
       withWrongThird().session,
@@ -208,8 +219,9 @@ describe('Say it again slowly', () => {
     expect(session.score).toBe(75);
   });
 
-  test('silence is no attempt, and a mumble changes nothing', () => {
+  test('silence or a cough is no attempt, and a mumble changes nothing', () => {
     expect(sayAgain(script().noise(5))).toBeNull();
+    expect(sayAgain(script().sounds('ءiحiم'))).toBeNull();
     const mumble = sayAgain(script().sounds(WRONG, {confidence: 0.3}))!;
     const {session} = withWrongThird();
     expect(mumble.status).toBe('grey');
@@ -225,6 +237,7 @@ describe('Say it again slowly', () => {
 
   test.each([
     ['waits for the student to begin', script().pause(3), false],
+    ['waits after an "umm"', script().sounds('ءuمم').pause(3), false],
     ['waits between syllables', script().sounds('ءaل').pause(1), false],
     ['is done after the word', script().words(THIRD, THIRD).pause(1.6), true],
     ['gives up on silence', script().pause(6), true],

@@ -196,6 +196,14 @@ describe('the benefit of the doubt', () => {
     expect(student.resultOf('112:3:1')?.reason.code).toBe('interrupted');
   });
 
+  test("so it is when the model's last frames come after the break", () => {
+    const student = new Student('112:1-4')
+      .recite('112:1-2')
+      .presses('interrupt');
+    student.sounds('لaم').pause(1).recite('112:4');
+    expect(student.page).toBe('GGGG GG G??? GGGGG');
+  });
+
   test('so is a word said before it had opened', () => {
     const student = new Student('112:1');
     student.frames.length = 0;

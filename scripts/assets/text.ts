@@ -12,7 +12,7 @@ import {readMeanings} from './meanings';
 import {readSourcePages, type SourceAyah} from './source';
 import surahNames from './surahNames.json';
 
-const VOWEL_MARKS = /[\u064b-\u0653\u06e1]/g;
+const VOWEL_MARKS = /[\u064b-\u0653\u0670\u06e1]/g;
 
 /** Where each of several runs starts when they are laid end to end, and then where the last ends. */
 function starts(lengths: number[]): number[] {

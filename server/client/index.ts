@@ -1,7 +1,7 @@
-import {z} from 'zod';
 import type {Backend} from '../../src/ports';
 import type {EngineSource} from '../../src/ports/EngineSource';
 import type {UploadClient} from '../../src/ports/UploadClient';
+import {releaseSchema} from '../../src/services/engine/release';
 import {type Call, type Caller, createCaller} from './caller';
 
 /** A file as FormData takes it: React Native's opens the `uri` natively. */
@@ -26,12 +26,6 @@ type FindAudio = (path: string) => Promise<AudioPart>;
 export type BackendOptions = {address: string} & (
   {audioPart: FindAudio} | {putForm: PutForm}
 );
-
-const releaseSchema = z.object({
-  version: z.string().min(1).max(64),
-  bytes: z.int().positive().max(1e9),
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
-});
 
 async function toFormData(form: Form, audioPart: FindAudio): Promise<FormData> {
   const body = new FormData();

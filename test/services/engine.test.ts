@@ -178,6 +178,13 @@ it('gives its room back when it fills the disk, and can be tried again', async (
   expect(app.state().status).toBe('ready');
 });
 
+it('keeps the engine through a read that fails', async () => {
+  const app = await launch();
+  jest.spyOn(app.files, 'sha256').mockRejectedValueOnce(new Error('EIO'));
+  await expect(app.engine.locate()).rejects.toThrow('EIO');
+  expect(await app.engine.locate()).toBe(await app.files.locate(app.path));
+});
+
 describe.each([
   ['truncated', FILE.slice(0, -1)],
   ['altered', FILE.with(PIECE_BYTES, FILE[PIECE_BYTES] + 1)],

@@ -1,24 +1,15 @@
-import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Device} from '../../ports/Device';
 import type {EngineRelease, EngineSource} from '../../ports/EngineSource';
 import type {Files} from '../../ports/Files';
 import type {Listening} from '../listening';
-import type {Documents, Format} from '../storage';
+import type {Documents} from '../storage';
 import {createTransferWindow} from '../transferWindow';
-import {download, enginePath, isIntact, removeAllBut} from './engineFiles';
+import {download, enginePath, isIntact, removeEnginesBut} from './engineFiles';
+import {releaseSchema} from './release';
 
 /** A "4 GB" Android phone reports about 3.6 GB, and a "3 GB" one at most 3.22. */
 export const LEAST_MEMORY_BYTES = 3.4e9;
-
-const RELEASE_FORMAT: Format<EngineRelease> = {
-  version: 1,
-  schema: z.object({
-    version: z.string(),
-    bytes: z.int(),
-    sha256: z.hash('sha256'),
-  }),
-};
 
 export interface EngineState {
   /** `absent`: this build has no backend to fetch it from. */
@@ -36,7 +27,10 @@ export interface Engine {
   /** Starts the download if one is due, and doesn't wait for it. */
   load(): Promise<void>;
   retry(): void;
-  /** The engine's name for `Checker.open`, verified just now. Null when there is no sound engine. */
+  /**
+   * The engine's name for `Checker.open`, verified just now. Null when there is no
+   * sound engine. Rejects when the disk does.
+   */
   locate(): Promise<string | null>;
 }
 
@@ -55,7 +49,7 @@ export function createEngine({
   device,
   source,
 }: EngineDeps): Engine {
-  const document = documents.at('engine', RELEASE_FORMAT);
+  const document = documents.at('engine', {version: 1, schema: releaseSchema});
   const transferWindow = createTransferWindow(device, listening);
   /** The release in use. Changing it, in one write, is what replaces the engine. */
   let installed: EngineRelease | null = null;
@@ -97,7 +91,7 @@ export function createEngine({
   ): Promise<void> {
     const release = await from.latest(signal);
     // A replaced engine stays until here, the next launch: a check may have it open.
-    await removeAllBut(files, [installed, release]);
+    await removeEnginesBut(files, [installed, release]);
     if (release.sha256 !== installed?.sha256) {
       await download({files, source: from}, release, signal, bytes => {
         progress = {version: release.version, bytes, totalBytes: release.bytes};

@@ -1,5 +1,6 @@
 import type {EngineRelease, EngineSource} from '../../ports/EngineSource';
 import type {Files} from '../../ports/Files';
+import {removeAllBut} from '../removeAllBut';
 
 const FOLDER = 'engine';
 
@@ -11,24 +12,26 @@ export function enginePath({sha256}: EngineRelease): string {
   return `${FOLDER}/${sha256}.onnx`;
 }
 
+/** Rejects when the disk fails, which says nothing of the file. */
 export async function isIntact(
   files: Files,
   release: EngineRelease,
 ): Promise<boolean> {
+  const path = enginePath(release);
   return (
-    (await files.sha256(enginePath(release)).catch(() => null)) ===
-    release.sha256
+    (await files.size(path)) === release.bytes &&
+    (await files.sha256(path)) === release.sha256
   );
 }
 
-export async function removeAllBut(
+export function removeEnginesBut(
   files: Files,
-  keep: (EngineRelease | null)[],
+  kept: (EngineRelease | null)[],
 ): Promise<void> {
-  const kept = keep.map(release => release && enginePath(release));
-  const paths = (await files.list(FOLDER)).map(name => `${FOLDER}/${name}`);
-  await Promise.all(
-    paths.filter(path => !kept.includes(path)).map(path => files.remove(path)),
+  return removeAllBut(
+    files,
+    FOLDER,
+    kept.filter(release => release !== null).map(enginePath),
   );
 }
 

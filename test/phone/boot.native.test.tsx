@@ -20,7 +20,7 @@ phone.languages = ['ar'];
 const register = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 
-it('boots index.js in the phone’s language, asks once for consent, and makes no request', async () => {
+it('boots index.js in the phone’s language, asks once for consent, draws each tab, and makes no request', async () => {
   const [name, provider] = register.mock.calls.at(-1)!;
   expect(name).toBe('Masma');
   const Root = provider();
@@ -32,6 +32,10 @@ it('boots index.js in the phone’s language, asks once for consent, and makes n
   );
   await screen.findByText(common.tabs.Prayer, {}, patiently);
   expect(natives.OrientationDirector.unlock).toHaveBeenCalled();
+  for (const tab of Object.values(common.tabs).reverse()) {
+    fireEvent.press(screen.getByRole('tab', {name: tab}));
+    await screen.findByRole('tab', {name: tab, selected: true}, patiently);
+  }
 
   // Android mounts the app anew when it recreates the activity.
   screen.unmount();

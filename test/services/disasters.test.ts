@@ -1,24 +1,18 @@
 import {recordingPath} from '../../src/services/recording';
+import unfinished from '../fixtures/app-1.0.0-unfinished.json';
+import stored from '../fixtures/app-1.0.0.json';
 import {ikhlasWithSlip} from '../standins/ikhlas';
 import {afterKill, type FakePorts} from '../standins/ports';
 import {Script} from '../standins/script';
 import {aRecitation} from '../standins/sessions';
-import {launch, portsWithEngine, rest} from './reciting';
+import {findHarm, nothingYet, sampledPhone, type Promised} from './harm';
+import {launch, rest} from './reciting';
 
 const YES = {agreed: true, childAgreed: false};
 const NO = {agreed: false, childAgreed: false};
-const A_DAY = 24 * 3_600_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-/** What the user has been shown as done. */
-const nothingYet = () => ({
-  kept: [] as string[],
-  deleted: [] as string[],
-  withdrawn: false,
-});
-type Promised = ReturnType<typeof nothingYet>;
 
 /** The engine arrives, a prayer is sent, another waits, a recitation is checked and deleted, and sharing is turned off. */
 async function spendAnEvening(ports: FakePorts, promised: Promised) {
@@ -31,6 +25,7 @@ async function spendAnEvening(ports: FakePorts, promised: Promised) {
   }
 
   await app.consent.decide(YES);
+  await app.settings.change({theme: 'dark'});
   await app.khatmas.setPosition('tarawih', {surah: 91, ayah: 1});
   await app.khatmas.lock('tarawih');
   await pray('91:1-4');
@@ -52,7 +47,10 @@ async function spendAnEvening(ports: FakePorts, promised: Promised) {
   await rest();
 }
 
-function afterEachWrite({storage, files}: FakePorts, then: (write) => void) {
+function afterEachWrite(
+  {storage, files}: FakePorts,
+  then: (place: string) => void,
+) {
   const writes = [
     [storage, 'setItem'],
     [storage, 'removeItem'],
@@ -61,43 +59,12 @@ function afterEachWrite({storage, files}: FakePorts, then: (write) => void) {
   ] as const;
   for (const [disk, name] of writes) {
     const write = disk[name].bind(disk);
-    disk[name] = (place, value) =>
-      write(place, value).then(() => then(`${name} ${place}`));
+    disk[name] = (place, value) => write(place, value).then(() => then(place));
   }
 }
 
-async function findHarm(ports: FakePorts, promised: Promised) {
-  await ports.backend.engine.publish(new Uint8Array(100));
-  const app = await launch(ports);
-  await jest.advanceTimersByTimeAsync(A_DAY);
-
-  const {entries} = app.records.store.getState();
-  const listed = entries.map(({id}) => id);
-  const sessions = [...ports.storage.items]
-    .filter(([key]) => /^(prayer|recitation)\//.test(key))
-    .map(([, text]) => JSON.parse(text).data);
-  const needed = entries
-    .filter(({kind}) => kind === 'recitation')
-    .map(({id}) => `recordings/${id}.pcm`);
-  const reached = sessions.map(({khatmaUpdate}) => khatmaUpdate?.to.ayah ?? 1);
-  const harm = {
-    lost: promised.kept.some(id => !listed.includes(id)),
-    undeleted: promised.deleted.some(id => listed.includes(id)),
-    unlisted: sessions.length !== listed.length,
-    unfinished: sessions.some(({state}) => state !== 'final'),
-    strayFile: [...ports.files.pieces.keys()].some(
-      path => !needed.includes(path) && !path.startsWith('engine/'),
-    ),
-    khatmaAstray:
-      app.khatmas.store.getState().tarawih.nextAyah !== Math.max(1, ...reached),
-    noEngine: (await app.engine.locate()) === null,
-    sentUnasked: promised.withdrawn && ports.backend.uploads.calls.length > 0,
-  };
-  return Object.keys(harm).filter(name => harm[name]);
-}
-
 test('a kill after any write of an evening does no harm', async () => {
-  const ports = {...(await portsWithEngine()), random: () => 0};
+  const ports = await sampledPhone();
   const promised = nothingYet();
   const kills: [string, FakePorts, Promised][] = [];
   afterEachWrite(ports, write =>
@@ -113,6 +80,17 @@ test('a kill after any write of an evening does no harm', async () => {
     harmful.push(...harm.map(name => `${name} after ${write}`));
   }
   expect(harmful).toEqual([]);
+});
+
+test('the fixtures of stored data have every kind of key and file that an evening writes', async () => {
+  const kindOf = (place: string) => place.split('/')[0];
+  const ports = await sampledPhone();
+  const written = new Set<string>();
+  afterEachWrite(ports, place => written.add(kindOf(place)));
+  await spendAnEvening(ports, nothingYet());
+
+  const kept = [stored, unfinished].flatMap(Object.values).flatMap(Object.keys);
+  expect(written).toEqual(new Set(kept.map(kindOf)));
 });
 
 test.each(['before', 'after'])(

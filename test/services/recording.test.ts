@@ -27,7 +27,7 @@ test('the file is little-endian 16-bit, and an overload clips without wrapping',
   recorder.add(new Float32Array([0, 1.5, -1.5]));
   await recorder.close();
   expect([...files.bytes(recordingPath('a'))]).toEqual([
-    0, 0, 0xff, 0x7f, 0x01, 0x80,
+    0, 0, 0xff, 0x7f, 0x00, 0x80,
   ]);
 });
 

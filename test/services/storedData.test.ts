@@ -1,17 +1,25 @@
+import {gunzipSync} from 'node:zlib';
 import {startServices} from '../../src/services/createServices';
+import unfinished from '../fixtures/app-1.0.0-unfinished.json';
 import stored from '../fixtures/app-1.0.0.json';
 import {createFakePorts} from '../standins/ports';
 import {segment} from '../standins/sessions';
+import {launch} from './reciting';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('everything that release 1.0.0 stored opens, a prayer cut short by a kill included', async () => {
+function phoneWith(values: object) {
   const ports = createFakePorts();
   ports.device.network.set('offline');
-  for (const [key, value] of Object.entries(stored.storage)) {
-    await ports.storage.setItem(key, JSON.stringify(value));
+  for (const [key, value] of Object.entries(values)) {
+    ports.storage.items.set(key, JSON.stringify(value));
   }
+  return ports;
+}
+
+test('everything that release 1.0.0 stored opens, a prayer cut short by a kill included', async () => {
+  const ports = phoneWith(stored.storage);
   for (const [path, hex] of Object.entries(stored.files)) {
     await ports.files.append(path, Buffer.from(hex, 'hex'));
   }
@@ -70,4 +78,20 @@ test('everything that release 1.0.0 stored opens, a prayer cut short by a kill i
   expect(app.sharing.store.getState().jobs).toHaveLength(3);
   expect(await app.engine.locate()).not.toBeNull();
   expect(app.documents.store.getState().unreadable).toEqual({});
+});
+
+test('a recitation and a check that release 1.0.0 left unfinished are finished', async () => {
+  const ports = phoneWith(unfinished.storage);
+  for (const [path, base64] of Object.entries(unfinished.gzippedFiles)) {
+    await ports.files.append(path, gunzipSync(Buffer.from(base64, 'base64')));
+  }
+  // So only the frames on the disk can clear the first pass's red word.
+  ports.checker.broken = true;
+  const app = await launch(ports);
+
+  const ids = (await app.listed()).map(({id}) => id);
+  expect(await Promise.all(ids.map(app.stored))).toMatchObject([
+    {surah: 103, state: 'final', recovered: true, score: 100},
+    {surah: 112, state: 'final', checked: true, score: 100},
+  ]);
 });

@@ -17,7 +17,7 @@ import {createNameFinder, type NameMatch} from './names';
 import {AYAT_AL_KURSI, JUZ_NAMES, OTHER_SURAH_NAMES} from './otherNames';
 import {parseQuery, type Query, type Unit} from './query';
 
-export {MAX_QUERY_LENGTH, type Unit} from './query';
+export type {Unit} from './query';
 export {parseDigits} from './spelling';
 
 /** Somewhere that the mushaf can open. */

@@ -12,7 +12,7 @@ export interface Query {
   numberLeads: boolean;
 }
 
-export const MAX_QUERY_LENGTH = 60;
+const MAX_QUERY_LENGTH = 60;
 
 const UNIT_WORDS: [Unit, RegExp][] = [
   ['page', /^(page|pg|(ال)?صفحه)$/],

@@ -1,3 +1,4 @@
+import {SAMPLE_RATE} from '../../src/model/audio/frame';
 import {ayahId} from '../../src/model/quran';
 import {createListening} from '../../src/services/listening';
 import {createPrayer} from '../../src/services/prayer';
@@ -167,6 +168,19 @@ describe('a prayer', () => {
     },
   );
 
+  test('a phone left listening records five minutes of the room, and no more until the Quran is recited', async () => {
+    const app = await launch({...createFakePorts(), random: () => 0});
+    await app.consent.decide({agreed: true, childAgreed: false});
+    const live = await app.prayer.start();
+    const recitation = new Script().recite('67:1-5');
+    await app.say(new Script().pause(360));
+    await app.say(recitation);
+    const {id} = (await live.stop())!;
+    const seconds = (await app.recordings.length(id))! / SAMPLE_RATE;
+    expect(seconds).toBeGreaterThan(300 + recitation.seconds - 5);
+    expect(seconds).toBeLessThan(300 + recitation.seconds);
+  });
+
   test('a recording that a full disk cut short is dropped, and the prayer is kept', async () => {
     const app = await launch({...createFakePorts(), random: () => 0});
     await app.consent.decide({agreed: true, childAgreed: false});
@@ -182,6 +196,20 @@ describe('a prayer', () => {
     });
     expect(app.files.pieces.size).toBe(0);
   });
+});
+
+test('a skipped ayah stays red while the next rak’ah runs up to it', async () => {
+  const app = await launch();
+  const live = await app.prayer.start();
+  const script = new Script().recite('1:2-7').recite('67:1-2').recite('67:4');
+  await app.say(
+    script.say('takbir').say('tasmi').recite('1:2-7').recite('67:2'),
+  );
+  const colours = ['67:2', '67:3', '67:4'].map(ayah =>
+    live.marks.get(wordsIn(ayah)[0]),
+  );
+  expect(colours).toEqual(['green', 'red', 'plain']);
+  await live.stop();
 });
 
 describe('after a kill', () => {

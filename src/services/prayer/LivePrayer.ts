@@ -1,5 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {SAMPLE_RATE} from '../../model/audio/frame';
 import type {PrayerEvent, PrayerView} from '../../model/prayer/events';
 import {PrayerFollower} from '../../model/prayer/PrayerFollower';
 import {resumesAt, updateOf, type Khatma} from '../../model/records/khatma';
@@ -12,6 +13,9 @@ import type {Consent} from '../sharing/consent';
 import {colour} from './colour';
 import {conclude} from './conclude';
 import {lockedKhatma, type Khatmas} from './khatmas';
+
+/** A phone that was left listening mustn't go on recording the room. */
+const MOST_IDLE_SECONDS = 5 * 60;
 
 export interface PrayerDeps {
   listening: Listening;
@@ -33,6 +37,7 @@ export class LivePrayer {
   private readonly recorder: Recorder | null;
   private readonly run: ListeningRun;
   private listened = false;
+  private idleSeconds = 0;
   private stopping: Promise<PrayerSession | null> | undefined;
 
   constructor(deps: PrayerDeps) {
@@ -45,7 +50,7 @@ export class LivePrayer {
     this.view = createStore(() => this.follower.view);
     this.recorder = consent.shares() ? recordings.record(this.id) : null;
     this.run = listening.start({
-      onAudio: samples => consent.shares() && this.recorder?.add(samples),
+      onAudio: samples => this.record(samples),
       onFrames: frames => {
         this.listened = true;
         this.apply(this.follower.hear(frames));
@@ -84,11 +89,20 @@ export class LivePrayer {
     return conclude(this.deps, this.session());
   }
 
+  private record(samples: Float32Array): void {
+    this.idleSeconds += samples.length / SAMPLE_RATE;
+    if (this.idleSeconds <= MOST_IDLE_SECONDS && this.deps.consent.shares()) {
+      this.recorder?.add(samples);
+    }
+  }
+
   private apply(events: PrayerEvent[]): void {
     for (const event of events) {
       colour(this.marks, event);
       if (event.type === 'view') {
         this.view.setState(event.view, true);
+      } else if (event.type === 'green') {
+        this.idleSeconds = 0;
       }
     }
     if (events.some(event => event.type === 'recorded')) {

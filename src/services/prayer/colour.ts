@@ -1,14 +1,17 @@
+import {lastWordOf, wordsFrom} from '../../model/following/places';
 import type {PrayerEvent} from '../../model/prayer/events';
 import {getAyah, type AyahId, type WordId} from '../../model/quran';
-import type {Marks} from '../../stores/marks';
+import type {Marks, WordMark} from '../../stores/marks';
 
-function wordsFrom(first: WordId, length: number): WordId[] {
-  return Array.from({length}, (_, index) => first + index);
+function wordsOf(id: AyahId): WordId[] {
+  const ayah = getAyah(id);
+  return wordsFrom(ayah.firstWord, lastWordOf(ayah));
 }
 
-function wordsOf(ayah: AyahId): WordId[] {
-  const {firstWord, wordCount} = getAyah(ayah);
-  return wordsFrom(firstWord, wordCount);
+function takeOff(marks: Marks, mark: WordMark, words: WordId[]): void {
+  words
+    .filter(word => marks.get(word) === mark)
+    .forEach(word => marks.set(word, 'plain'));
 }
 
 /** Puts an event's colours on the page. */
@@ -19,12 +22,8 @@ export function colour(marks: Marks, event: PrayerEvent): void {
     case 'red':
       return wordsOf(event.ayah).forEach(word => marks.set(word, 'red'));
     case 'cleared':
-      return wordsOf(event.ayah)
-        .filter(word => marks.get(word) === 'red')
-        .forEach(word => marks.set(word, 'plain'));
+      return takeOff(marks, 'red', wordsOf(event.ayah));
     case 'wiped':
-      return wordsFrom(event.from, event.to - event.from + 1).forEach(word =>
-        marks.set(word, 'plain'),
-      );
+      return takeOff(marks, 'green', wordsFrom(event.from, event.to));
   }
 }

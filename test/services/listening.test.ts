@@ -25,6 +25,8 @@ function build() {
     streams: 0,
     loads: true,
     runs: true,
+    /** So many of the next frames come late, as the real model's look-ahead makes them. */
+    withholds: 0,
     delay: (_samples: Float32Array): Promise<unknown> => Promise.resolve(),
   };
   const recogniser = {
@@ -40,7 +42,9 @@ function build() {
             throw new Error('Out of memory');
           }
           model.blocks.push(samples.length);
-          return Array(samples.length / FRAME_SAMPLES).fill(VOICE);
+          const frames = Array(samples.length / FRAME_SAMPLES).fill(VOICE);
+          model.withholds -= frames.splice(0, model.withholds).length;
+          return frames;
         },
         async finish() {
           model.streams--;
@@ -100,6 +104,17 @@ describe('the audio', () => {
     await microphone.play(1.2, {rate: 48000});
     await microphone.play(1.2, {rate: 16000});
     expect(heard).toMatchObject({frames: 90, gapsAt: []});
+  });
+
+  test('has its gap marked after the last frame from before it, though the model runs late', async () => {
+    const {microphone, model, heard, run} = await listeningApp();
+    model.withholds = 8;
+    await microphone.play(1.2);
+    run.setVisible(false);
+    await settle();
+    run.setVisible(true);
+    await microphone.play(1.2);
+    expect(heard).toMatchObject({frames: 82, gapsAt: [52, 60]});
   });
 
   test('is caught up in bigger blocks after a stall', async () => {

@@ -28,6 +28,9 @@ export class Pipeline {
   private dropped = false;
   private heardSinceGap = false;
   private broken = false;
+  /** The frames that the model holds back for its look-ahead, and those of them from before a gap. */
+  private held = 0;
+  private heldFromBeforeGap = 0;
 
   constructor(stream: FrameStream, listener: Listener, owner: PipelineOwner) {
     this.stream = stream;
@@ -42,7 +45,7 @@ export class Pipeline {
     }
   }
 
-  /** Reports a gap, after the frames of the audio that came before it. */
+  /** Reports a gap now, and again after the last frame from before it, if the model still holds any. */
   async interrupt(): Promise<void> {
     await this.pumping;
     this.reportGap();
@@ -78,11 +81,23 @@ export class Pipeline {
       return;
     }
     this.listener.onAudio?.(block);
+    this.held += block.length / FRAME_SAMPLES;
     this.deliver(frames);
     this.owner.onLevel(this.meter.add(block, frames.some(isVoiced)));
   }
 
   private deliver(frames: Frame[]): void {
+    const early = Math.min(this.heldFromBeforeGap, frames.length);
+    this.held -= frames.length;
+    this.heldFromBeforeGap -= early;
+    this.sendFrames(frames.slice(0, early));
+    if (early > 0 && this.heldFromBeforeGap === 0) {
+      this.sendGap();
+    }
+    this.sendFrames(frames.slice(early));
+  }
+
+  private sendFrames(frames: Frame[]): void {
     if (frames.length > 0) {
       this.heardSinceGap = true;
       this.listener.onFrames(frames);
@@ -91,6 +106,11 @@ export class Pipeline {
 
   private reportGap(): void {
     this.dropped = false;
+    this.heldFromBeforeGap = this.held;
+    this.sendGap();
+  }
+
+  private sendGap(): void {
     if (this.heardSinceGap) {
       this.heardSinceGap = false;
       this.listener.onGap?.();

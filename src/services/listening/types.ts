@@ -19,7 +19,7 @@ export interface Listener {
   onFrames(frames: Frame[]): void;
   /** Exactly the 16 kHz samples that the recogniser heard, so a recording lines up with the frames. */
   onAudio?(samples: Float32Array): void;
-  /** Audio was lost between the frames before this call and those after it. */
+  /** Audio was lost between the frames before this call and those after it. One gap may be reported twice. */
   onGap?(): void;
 }
 

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {dirname, resolve} from 'node:path';
 import {z} from 'zod';
 import {STRICTNESSES} from '../../src/model/memorisation/session';
 
@@ -27,7 +28,10 @@ export function readJobs(file: string): Job[] {
   try {
     // TextDecoder drops the byte-order mark that Windows editors write.
     const text = new TextDecoder().decode(readFileSync(file));
-    return z.array(jobSchema).parse(JSON.parse(text));
+    return z
+      .array(jobSchema)
+      .parse(JSON.parse(text))
+      .map(job => ({...job, audio: resolve(dirname(file), job.audio)}));
   } catch (error) {
     const cause =
       error instanceof z.ZodError

@@ -2,6 +2,7 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {availableParallelism} from 'node:os';
 import {resolve} from 'node:path';
+import {runCommand} from '../../server/command';
 import {bundled} from '../bundled';
 import {readJobs, type Job} from './jobs';
 import type {Answer} from './worker';
@@ -51,4 +52,4 @@ async function main(args: string[]): Promise<void> {
   }
 }
 
-main(process.argv.slice(2)).catch((error: Error) => fail(error.message));
+runCommand(() => main(process.argv.slice(2)));

@@ -1,6 +1,7 @@
 /** The Quran's different words, as a tree that grows where it is searched. */
 import type {Frame} from '../audio/frame';
 import {BLANK, SOUNDS, usualReading, type Sound} from '../pronunciation';
+import {WORD_COUNT, type WordId} from '../quran';
 import {likeliestOf} from './comparison';
 
 export interface Match {
@@ -15,7 +16,7 @@ export interface Match {
 interface Branch {
   sound: Sound;
   depth: number;
-  words: number[];
+  firstWord: WordId;
   /** Both are known once it has been opened. `count` words end here. */
   children?: Branch[];
   count: number;
@@ -31,26 +32,31 @@ interface Reach {
 /** Words that cost this much more than the best are kept too. */
 const SLACK = 2;
 const PLAINLY_BLANK = Math.log(0.97);
+const NONE = -1;
 
 let tree: Branch | undefined;
+/** For each word, the next in its branch. An array for each branch would take megabytes in a long session. */
+const nextWord = new Int32Array(WORD_COUNT);
 
 function childrenOf(branch: Branch): Branch[] {
   if (!branch.children) {
     const {sounds, wordStarts} = usualReading();
-    const {words, depth} = branch;
+    const {depth} = branch;
     const bySound: Branch[] = [];
-    for (let i = 0; i < words.length; i++) {
-      const at = wordStarts[words[i]] + depth;
-      if (at === wordStarts[words[i] + 1]) {
+    for (let word = branch.firstWord, next; word !== NONE; word = next) {
+      const at = wordStarts[word] + depth;
+      // The root holds every word, from the last to the first.
+      next = depth === 0 ? word - 1 : nextWord[word];
+      if (at === wordStarts[word + 1]) {
         branch.count++;
       } else {
         const sound = sounds[at];
-        bySound[sound] ??= {sound, depth: depth + 1, words: [], count: 0};
-        bySound[sound].words.push(words[i]);
+        bySound[sound] ??= {sound, depth: depth + 1, firstWord: NONE, count: 0};
+        nextWord[word] = bySound[sound].firstWord;
+        bySound[sound].firstWord = word;
       }
     }
-    branch.children = bySound.filter(Boolean);
-    branch.words = [];
+    branch.children = Object.values(bySound);
   }
   return branch.children;
 }
@@ -58,8 +64,7 @@ function childrenOf(branch: Branch): Branch[] {
 /** The first call reads the whole text, so make it before listening begins. */
 export function lexicon(): Branch {
   if (!tree) {
-    const words = [...usualReading().wordStarts.subarray(1).keys()];
-    tree = {sound: BLANK, depth: 0, words, count: 0};
+    tree = {sound: BLANK, depth: 0, firstWord: WORD_COUNT - 1, count: 0};
     childrenOf(tree).forEach(childrenOf);
   }
   return tree;

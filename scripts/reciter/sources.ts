@@ -13,7 +13,7 @@ export interface Rejected {
   reason: string;
 }
 
-const AUDIO = /^[^.].*\.(mp3|opus|m4a|wav)$/i;
+const AUDIO = /^[^.].*\.(mp3|opus|m4a|wav|flac|ogg)$/i;
 const AYAH_NAME = /^(\d{3})(\d{3})\.\w+$/;
 /** Many sets keep each surah's basmala in a file of its own. */
 const BASMALA_NAME = /^\d{3}000\./;
@@ -53,7 +53,7 @@ export function findSources(folder: string): {
   }
   if (sources.length === 0) {
     throw new Error(
-      `${folder} has no mp3, opus, m4a or wav file named by surah and ayah, as in 002255.mp3.`,
+      `${folder} has no mp3, opus, m4a, wav, flac or ogg file named by surah and ayah, as in 002255.mp3.`,
     );
   }
   return {sources, rejected};

@@ -55,6 +55,7 @@ describe('the folder', () => {
     touch(
       '002255.MP3',
       '001001.m4a',
+      '112002.flac',
       '._001001.m4a',
       '002000.mp3',
       'cover.jpg',
@@ -65,6 +66,7 @@ describe('the folder', () => {
     expect(found.sources.map(({ayah}) => ayahKey(ayah))).toEqual([
       '1:1',
       '2:255',
+      '112:2',
     ]);
     expect(found.rejected.map(({file}) => basename(file))).toEqual([
       '001008.wav',

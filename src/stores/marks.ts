@@ -8,8 +8,6 @@ export interface Marks {
   get(word: WordId): WordMark;
   /** Does nothing if the word already has that mark. */
   set(word: WordId, mark: WordMark): void;
-  /** Gives every word its first mark again. */
-  reset(): void;
   subscribe(word: WordId, listener: () => void): () => void;
 }
 
@@ -24,21 +22,14 @@ export function createMarks(
   const listeners = new Map<WordId, Set<() => void>>();
 
   const get = (word: WordId): WordMark => changed.get(word) ?? firstMark(word);
-  const notify = (word: WordId): void =>
-    listeners.get(word)?.forEach(listener => listener());
 
   return {
     get,
     set(word, mark) {
       if (get(word) !== mark) {
         changed.set(word, mark);
-        notify(word);
+        listeners.get(word)?.forEach(listener => listener());
       }
-    },
-    reset() {
-      const words = [...changed.keys()];
-      changed.clear();
-      words.forEach(notify);
     },
     subscribe(word, listener) {
       const ofWord = listeners.get(word) ?? new Set();

@@ -58,7 +58,7 @@ test('a green word redraws that word alone, and its wash none', () => {
   expect(labels).not.toHaveBeenCalled();
   expect(drawn('current-word')).toHaveLength(1);
 
-  act(() => marks.reset());
+  act(() => marks.set(firstWord + 3, 'plain'));
   expect(drawn(/:green$/)).toEqual([]);
 });
 

@@ -1,4 +1,11 @@
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   Easing,
@@ -24,27 +31,50 @@ interface FollowingPageProps extends PageMarkings {
 
 const TURN = {duration: 380, easing: Easing.inOut(Easing.cubic)};
 
-/** A page that wasn't foreseen is whole in five frames, before its turn has shown more than its margin. */
-const LINES_PER_FRAME = {inView: 3, ahead: 1};
+/** A page that wasn't foreseen is whole in eight frames, before its turn has shown a fifth of it. */
+const LINES_PER_FRAME = {inView: 2, ahead: 1};
+
+interface Turn {
+  from: number;
+  to: number;
+  count: number;
+}
+
+/** The latest turn, and the last one that is over. */
+function useTurns(page: number): [Turn, Turn | null] {
+  const [turn, setTurn] = useState({from: page, to: page, count: 0});
+  const [settled, setSettled] = useState<Turn | null>(null);
+  if (turn.to !== page) {
+    setTurn({from: turn.to, to: page, count: turn.count + 1});
+  }
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(turn), TURN.duration);
+    return () => clearTimeout(timer);
+  }, [turn]);
+  return [turn, settled];
+}
 
 /** The page that a reciter is on. It turns by itself, to a page that was drawn before it was needed. */
 export function FollowingPage({
-  page,
+  page: wanted,
   upcoming = [],
   marks,
   ...onPage
 }: FollowingPageProps): ReactElement {
   const [size, onLayout] = useSize();
-  const [turn, setTurn] = useState({from: page, to: page, count: 0});
-  if (turn.to !== page) {
-    setTurn({from: turn.to, to: page, count: turn.count + 1});
-  }
+  // The task that heard the word has done enough, so the turn gets one of its own.
+  const page = useDeferredValue(wanted);
+  const [turn, settled] = useTurns(page);
   // One clock for all the leaves, so that no gap opens between two of them.
   const turned = useSharedValue(0);
   useEffect(() => {
     turned.set(withTiming(turn.count, TURN));
   }, [turned, turn.count]);
-  const drawn = [...new Set([turn.from, page, page + 1, ...upcoming])]
+  // Pages out of view come and go only while nothing moves.
+  const kept = settled
+    ? [settled.from, settled.to, settled.to + 1, ...upcoming]
+    : [];
+  const drawn = [...new Set([turn.from, page, ...kept])]
     .filter(isPage)
     .sort((a, b) => a - b);
 
@@ -54,46 +84,41 @@ export function FollowingPage({
         drawn.map(number => (
           <Leaf
             key={number}
-            width={size.width}
+            {...size}
+            {...(number === page && onPage)}
             turn={turn.count}
             turned={turned}
             from={Math.sign(turn.from - number)}
-            to={Math.sign(page - number)}>
-            <MushafPage
-              {...size}
-              {...(number === page && onPage)}
-              page={number}
-              marks={marks}
-              inView={number === page}
-              linesPerFrame={
-                LINES_PER_FRAME[number === page ? 'inView' : 'ahead']
-              }
-            />
-          </Leaf>
+            to={Math.sign(page - number)}
+            page={number}
+            marks={marks}
+            inView={number === page}
+            linesPerFrame={
+              LINES_PER_FRAME[number === page ? 'inView' : 'ahead']
+            }
+          />
         ))}
     </View>
   );
 }
 
-interface LeafProps {
-  width: number;
+interface LeafProps extends ComponentProps<typeof MushafPage> {
   /** The latest turn's number, and how far the turns have come. */
   turn: number;
   turned: SharedValue<number>;
   /** Where it lay before the turn and where it lies after: 1 on the right, among the pages read, 0 in view, −1 on the left. */
   from: number;
   to: number;
-  children: ReactNode;
 }
 
-function Leaf({
-  width,
+const Leaf = memo(function TurningPage({
   turn,
   turned,
   from,
   to,
-  children,
+  ...page
 }: LeafProps): ReactElement {
+  const {width} = page;
   // One that only changes sides mustn't cross the screen to do so.
   const way = from === 0 || to === 0 ? from - to : 0;
   const place = useAnimatedStyle(() => ({
@@ -103,9 +128,9 @@ function Leaf({
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, place]}>
-      {children}
+      <MushafPage {...page} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({window: {flex: 1, overflow: 'hidden'}});

@@ -1,16 +1,24 @@
 import type {ReactElement} from 'react';
-import {PixelRatio, StyleSheet, Text} from 'react-native';
+import {PixelRatio, StyleSheet, Text, type ViewStyle} from 'react-native';
 import {QURAN_FONT} from '../../theme';
+
+/** How one line is written. The line is stretched as a whole, which spares each word a transform. */
+export interface Pen {
+  em: number;
+  fontSize: number;
+  /** A length across the page is divided by this inside the line. */
+  scale: number;
+  /** For the view that holds the line. */
+  place: ViewStyle;
+}
 
 interface InkProps {
   text: string;
-  /** The text's centre. */
+  pen: Pen;
+  /** The text's centre, inside the line. */
   x: number;
-  y: number;
-  em: number;
   /** The text's own width, in ems. */
   advance: number;
-  stretch?: number;
   color: string;
   testID?: string;
 }
@@ -28,34 +36,47 @@ function wholePixels(size: number): number {
   return (Math.floor(size * ratio) - 0.01) / ratio;
 }
 
-/** Text in the Hafs font, at its place on the page. SVG text would break Arabic joining on phones. */
+/** For a line whose centre is at the height `y` of a page of that width. */
+export function penFor(
+  pageWidth: number,
+  y: number,
+  em: number,
+  stretch: number,
+): Pen {
+  const fontSize = wholePixels(em);
+  const scale = (stretch * em) / fontSize;
+  const [width, height] = [pageWidth / scale, LINE_HEIGHT * em];
+  const place: ViewStyle = {
+    position: 'absolute',
+    left: (pageWidth - width) / 2,
+    top: y - height / 2,
+    width,
+    height,
+    transform: [{scaleX: scale}],
+  };
+  return {em, fontSize, scale, place};
+}
+
+/** Text in the Hafs font, at its place in a line. SVG text would break Arabic joining on phones. */
 export function Ink({
   text,
+  pen: {em, fontSize},
   x,
-  y,
-  em,
   advance,
-  stretch = 1,
   color,
   testID,
 }: InkProps): ReactElement {
-  const fontSize = wholePixels(em);
-  const width =
-    (advance +
-      2 * (text.includes(SAJDA_RULE) ? SAJDA_RULE_OVERHANG : OVERHANG)) *
-    em;
-  const lineHeight = LINE_HEIGHT * em;
-  const place = {
+  const overhang = text.includes(SAJDA_RULE) ? SAJDA_RULE_OVERHANG : OVERHANG;
+  const width = (advance + 2 * overhang) * em;
+  const look = {
     left: x - width / 2,
-    top: y - lineHeight / 2,
     width,
     fontSize,
-    lineHeight,
+    lineHeight: LINE_HEIGHT * em,
     color,
-    transform: [{scaleX: (stretch * em) / fontSize}],
   };
   return (
-    <Text allowFontScaling={false} testID={testID} style={[styles.ink, place]}>
+    <Text allowFontScaling={false} testID={testID} style={[styles.ink, look]}>
       {text}
     </Text>
   );
@@ -64,6 +85,7 @@ export function Ink({
 const styles = StyleSheet.create({
   ink: {
     position: 'absolute',
+    top: 0,
     fontFamily: QURAN_FONT,
     textAlign: 'center',
     writingDirection: 'rtl',

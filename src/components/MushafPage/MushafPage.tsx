@@ -1,5 +1,6 @@
 import {
   memo,
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -34,7 +35,20 @@ interface MushafPageProps extends PageMarkings, Size {
 const FOCUS_HEIGHT = 0.45;
 
 /** A whole page. In a landscape room it fills the width and scrolls; in any other it fits. */
-export const MushafPage = memo(function WholePage({
+export const MushafPage = memo(function WholePage(
+  props: MushafPageProps,
+): ReactElement {
+  const {page, width, height, inView} = props;
+  // A page beside the screen doesn't hold up the one in view.
+  const due = useDeferredValue(true, inView) || inView;
+  return (
+    <View aria-hidden={!inView} testID={`page:${page}`} style={{width, height}}>
+      {due && <ScrollingPage {...props} />}
+    </View>
+  );
+});
+
+function ScrollingPage({
   page,
   width,
   height,
@@ -62,20 +76,18 @@ export const MushafPage = memo(function WholePage({
     );
 
   return (
-    <View aria-hidden={!inView} testID={`page:${page}`} style={{width, height}}>
-      <ScrollView
-        {...useOffset(offset)}
-        scrollEnabled={travel > 0}
-        tabIndex={inView && travel > 0 ? 0 : -1}
-        contentContainerStyle={[
-          styles.centred,
-          {minHeight: height + covered, paddingBottom: covered},
-        ]}>
-        <PageDrawing {...drawing} geometry={geometry} spoken={inView} />
-      </ScrollView>
-    </View>
+    <ScrollView
+      {...useOffset(offset)}
+      scrollEnabled={travel > 0}
+      tabIndex={inView && travel > 0 ? 0 : -1}
+      contentContainerStyle={[
+        styles.centred,
+        {minHeight: height + covered, paddingBottom: covered},
+      ]}>
+      <PageDrawing {...drawing} geometry={geometry} spoken={inView} />
+    </ScrollView>
   );
-});
+}
 
 /** Makes a ScrollView open at an offset, and glide to each later one. */
 function useOffset(y: number | undefined): {

@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useDeferredValue, useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import type {AyahId, WordId} from '../../model/quran';
@@ -46,16 +46,6 @@ function useSteps(total: number, perFrame: number): number {
   return done;
 }
 
-/** Keeps what nobody sees out of the frame in which a page turns. */
-function NextFrame({children}: {children: ReactElement}): ReactElement | null {
-  const [due, setDue] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setDue(true));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return due ? children : null;
-}
-
 function TapTarget({
   geometry,
   onPressWord,
@@ -95,6 +85,8 @@ export function PageDrawing({
 }: PageDrawingProps): ReactElement {
   const {rows, width, height} = geometry;
   const steps = useSteps(rows.length, linesPerFrame);
+  // Deferred, so that what nobody sees is made in slices, after the page has turned.
+  const speaks = useDeferredValue(spoken && steps >= rows.length, false);
   return (
     <View style={[UNMIRRORED, {width, height}]}>
       <View aria-hidden style={styles.drawing}>
@@ -103,7 +95,7 @@ export function PageDrawing({
         {rows.slice(0, steps).map(row => (
           <PageLine
             key={row.line.lineNo}
-            row={row}
+            {...row}
             geometry={geometry}
             marks={marks}
           />
@@ -112,14 +104,12 @@ export function PageDrawing({
       {onPressWord && (
         <TapTarget geometry={geometry} onPressWord={onPressWord} />
       )}
-      {spoken && steps >= rows.length && (
-        <NextFrame>
-          <SpokenPage
-            geometry={geometry}
-            marks={marks}
-            onPressWord={onPressWord}
-          />
-        </NextFrame>
+      {speaks && (
+        <SpokenPage
+          geometry={geometry}
+          marks={marks}
+          onPressWord={onPressWord}
+        />
       )}
     </View>
   );

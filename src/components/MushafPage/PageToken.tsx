@@ -1,17 +1,17 @@
-import {useCallback, useSyncExternalStore, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import type {PlacedToken} from '../../model/quran/layout';
-import type {Marks, WordMark} from '../../stores/marks';
+import type {WordMark} from '../../stores/marks';
 import {useTheme, type Theme} from '../../theme';
-import type {PageGeometry} from './geometry';
-import {Ink} from './Ink';
+import {Ink, LINE_HEIGHT, type Pen} from './Ink';
 
 interface PageTokenProps {
   token: PlacedToken;
-  y: number;
-  geometry: PageGeometry;
-  marks: Marks;
+  mark: WordMark;
+  pen: Pen;
+  /** Where a full line begins, from the page's left. */
+  margin: number;
 }
 
 const INKS: Record<WordMark, keyof Theme['page']> = {
@@ -31,39 +31,33 @@ const UNDERLINES: Partial<Record<WordMark, number[]>> = {
   grey: [0.01, 2],
 };
 
-// In ems.
-const UNDERLINE_DROP = 0.86;
+// In ems, from the top of the line.
+const UNDERLINE_DROP = LINE_HEIGHT / 2 + 0.86;
 const UNDERLINE_THICKNESS = 0.09;
-const BLANK_DROP = 0.5;
+const BLANK_DROP = LINE_HEIGHT / 2 + 0.5;
 const BLANK_THICKNESS = 0.07;
 
-/** A word, marker or sign. It follows its own mark, so a change redraws nothing else. */
-export function PageToken({
+/** A word, marker or sign. A new mark redraws it, and none of the others in its line. */
+export const PageToken = memo(function TokenOfLine({
   token,
-  y,
-  geometry: {em, margin},
-  marks,
+  mark,
+  pen,
+  margin,
 }: PageTokenProps): ReactElement {
   const {kind, word, stretch} = token;
+  const {em, scale} = pen;
   const {page} = useTheme();
-  const mark = useSyncExternalStore(
-    useCallback(listener => marks.subscribe(word, listener), [marks, word]),
-    () =>
-      kind === 'word' || marks.get(word) === 'faint'
-        ? marks.get(word)
-        : 'plain',
-  );
   const color =
     kind !== 'word' && mark === 'plain' ? page.marker : page[INKS[mark]];
-  const left = margin + token.left * em;
-  const width = token.width * em;
+  const left = (margin + token.left * em) / scale;
+  const width = (token.width * em) / scale;
   const testID = `${kind}:${word}:${mark}`;
 
   if (mark === 'hidden') {
     const blank = {
       left,
       width,
-      top: y + BLANK_DROP * em,
+      top: BLANK_DROP * em,
       // In whole pixels, or the lines would come out thick and thin by turns.
       height: PixelRatio.roundToNearestPixel(BLANK_THICKNESS * em),
       backgroundColor: color,
@@ -77,11 +71,9 @@ export function PageToken({
     <>
       <Ink
         text={token.text}
+        pen={pen}
         x={left + width / 2}
-        y={y}
-        em={em}
         advance={token.width / stretch}
-        stretch={stretch}
         color={color}
         testID={testID}
       />
@@ -91,7 +83,7 @@ export function PageToken({
           height={2 * thickness}
           style={[
             styles.underline,
-            {left, top: y + UNDERLINE_DROP * em - thickness},
+            {left, top: UNDERLINE_DROP * em - thickness},
           ]}>
           <Line
             x1={width - thickness}
@@ -111,7 +103,7 @@ export function PageToken({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   blank: {position: 'absolute', borderRadius: 2, opacity: 0.4},

@@ -1,9 +1,4 @@
-import {
-  memo,
-  useCallback,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../i18n';
 import {
@@ -23,6 +18,7 @@ import {
   type PageRow,
 } from './geometry';
 import {Spoken} from './Spoken';
+import {useMarks} from './useMarks';
 
 interface SpokenPageProps {
   geometry: PageGeometry;
@@ -77,20 +73,8 @@ function SpokenAyah({
   marks,
   onPressWord,
 }: SpokenAyahProps): ReactElement {
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const stops = words.map(({word}) => marks.subscribe(word, listener));
-      return () => stops.forEach(stop => stop());
-    },
-    [marks, words],
-  );
   // Only the marks that change what is said: a word turning green doesn't.
-  useSyncExternalStore(subscribe, () =>
-    words
-      .map(({word}) => marks.get(word))
-      .map(mark => (mark === 'hidden' || isNamed(mark) ? mark : ''))
-      .join(),
-  );
+  useMarks(marks, words, mark => mark === 'hidden' || isNamed(mark));
   const target = words.find(({word}) => isNamed(marks.get(word))) ?? words[0];
   return (
     <Spoken

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import type {Passage} from '../model/memorisation/range';
 import {getAyah, getSurah, type AyahId} from '../model/quran';
 import {inDigitsOf, type Language} from './languages';
 
@@ -16,7 +17,11 @@ export interface Formats {
   /** "Al-Mulk 3" */
   ayah(id: AyahId): string;
   /** "Al-Mulk 1–30" */
-  passage(passage: {surah: number; fromAyah: number; toAyah: number}): string;
+  passage(passage: Passage): string;
+  /** "Al-Mulk 4–5", or "Al-Mulk 30 – Al-Qalam 1" across surahs. */
+  span(from: AyahId, to: AyahId): string;
+  /** Ayahs as a sentence's object. Arabic spells it out: "the ayahs 4–6 of al-Mulk". */
+  cite(from: AyahId, to?: AyahId): string;
   /** "Juz 29 · page 562" */
   place(id: AyahId): string;
   /** "Today", "Yesterday", "Tuesday", "March 3", "March 3, 2025" */
@@ -41,9 +46,11 @@ function dayNumber(date: Date): number {
 
 export function createFormats(t: TFunction, language: Language): Formats {
   function dateFormat(options: Intl.DateTimeFormatOptions) {
-    let format: Intl.DateTimeFormat | undefined;
+    // A format is slow to make, but keeps the time zone that it was made in.
+    const byOffset: Record<number, Intl.DateTimeFormat> = {};
     return (time: Time) => {
-      format ??= new Intl.DateTimeFormat(language, options);
+      const format = (byOffset[new Date().getTimezoneOffset()] ??=
+        new Intl.DateTimeFormat(language, options));
       return inDigitsOf(language, format.format(new Date(time)));
     };
   }
@@ -54,6 +61,40 @@ export function createFormats(t: TFunction, language: Language): Formats {
   function surah(number: number): string {
     const {nameAr, nameEn} = getSurah(number);
     return language === 'ar' ? nameAr : nameEn.replace(/'/g, '’');
+  }
+
+  function ayah(id: AyahId): string {
+    const place = getAyah(id);
+    return t('format.ayah', {surah: surah(place.surah), ayah: place.number});
+  }
+
+  function passage({surah: number, fromAyah, toAyah}: Passage): string {
+    return fromAyah === toAyah
+      ? t('format.ayah', {surah: surah(number), ayah: fromAyah})
+      : t('format.passage', {surah: surah(number), fromAyah, toAyah});
+  }
+
+  function span(from: AyahId, to: AyahId): string {
+    const [first, last] = [getAyah(from), getAyah(to)];
+    return first.surah === last.surah
+      ? passage({
+          surah: first.surah,
+          fromAyah: first.number,
+          toAyah: last.number,
+        })
+      : `${ayah(from)} – ${ayah(to)}`;
+  }
+
+  function cite(from: AyahId, to = from): string {
+    const [first, last] = [getAyah(from), getAyah(to)];
+    return first.surah === last.surah
+      ? t('format.cited', {
+          count: to - from + 1,
+          surah: surah(first.surah),
+          from: first.number,
+          to: last.number,
+        })
+      : span(from, to);
   }
 
   function day(time: Time, now: Time = Date.now()): string {
@@ -87,20 +128,16 @@ export function createFormats(t: TFunction, language: Language): Formats {
 
   return {
     surah,
+    ayah,
+    passage,
+    span,
+    cite,
     day,
     duration,
     time: dateFormat({hour: 'numeric', minute: '2-digit'}),
     number: value => inDigitsOf(language, value),
     percent: value => t('format.percent', {value}),
     megabytes: bytes => t('format.megabytes', {value: Math.round(bytes / 1e6)}),
-    ayah(id) {
-      const ayah = getAyah(id);
-      return t('format.ayah', {surah: surah(ayah.surah), ayah: ayah.number});
-    },
-    passage: ({surah: number, fromAyah, toAyah}) =>
-      fromAyah === toAyah
-        ? t('format.ayah', {surah: surah(number), ayah: fromAyah})
-        : t('format.passage', {surah: surah(number), fromAyah, toAyah}),
     place(id) {
       const {juz, page} = getAyah(id);
       return t('format.place', {juz, page});

@@ -12,6 +12,7 @@ import {useDirection} from '../i18n';
 import {AboutScreen} from '../screens/AboutScreen';
 import {CertificateScreen} from '../screens/CertificateScreen';
 import {ConsentScreen} from '../screens/ConsentScreen';
+import {HelpScreen} from '../screens/HelpScreen';
 import {IndexScreen} from '../screens/IndexScreen';
 import {ListeningScreen} from '../screens/ListeningScreen';
 import {MistakeReviewScreen} from '../screens/MistakeReviewScreen';
@@ -36,11 +37,17 @@ const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const HANDS_OFF = {gestureEnabled: false};
 
 function Tabs({navigation}: StackScreenProps<'Tabs'>): ReactElement {
-  const {notifier} = useServices();
+  const {notifier, listening} = useServices();
 
   useEffect(
-    () => notifier.onOpened(id => navigation.navigate('Certificate', {id})),
-    [notifier, navigation],
+    () =>
+      notifier.onOpened(id => {
+        // Nothing opens over a running session, whose microphone it might take.
+        if (listening.store.getState().phase === 'idle') {
+          navigation.navigate('Certificate', {id});
+        }
+      }),
+    [notifier, listening, navigation],
   );
 
   return (
@@ -76,6 +83,7 @@ function Screens(): ReactElement {
           <Stack.Screen name="Certificate" component={CertificateScreen} />
           <Stack.Screen name="MistakeReview" component={MistakeReviewScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </>
       ) : (

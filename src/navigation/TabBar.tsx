@@ -7,6 +7,7 @@ import {
   Column,
   Icon,
   Tappable,
+  useHasLargeText,
   useIsShort,
   type IconName,
 } from '../components/common';
@@ -30,22 +31,28 @@ function Tab({name, selected, onPress}: TabProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const short = useIsShort();
+  const largeText = useHasLargeText();
+  const inLine = short || largeText;
   const ink = selected ? 'good' : 'muted';
   return (
     <Tappable
       role="tab"
       aria-selected={selected}
       onPress={onPress}
-      style={[styles.tab, short && styles.shortTab]}>
+      style={[
+        styles.tab,
+        inLine && styles.tabInLine,
+        largeText ? !short && styles.twoAbreast : styles.equal,
+      ]}>
       <View
         style={[
           styles.pill,
-          short && styles.shortPill,
+          inLine && styles.slimPill,
           selected && styles.selectedPill,
         ]}>
         <Icon
           name={ICONS[name][selected ? 1 : 0]}
-          size={short ? 24 : 29}
+          size={inLine ? 24 : 29}
           ink={ink}
         />
       </View>
@@ -53,8 +60,7 @@ function Tab({name, selected, onPress}: TabProps): ReactElement {
         variant={selected ? 'label' : 'small'}
         ink={ink}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}>
+        adjustsFontSizeToFit>
         {t(`tabs.${name}`)}
       </AppText>
     </Tappable>
@@ -101,15 +107,22 @@ const useStyles = themedStyles(({colors}) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.surface,
   },
-  tabs: {flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs},
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+  },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingVertical: 6,
   },
-  shortTab: {flexDirection: 'row', gap: 6, paddingVertical: 0},
+  equal: {flexBasis: 0},
+  twoAbreast: {minWidth: '40%'},
+  tabInLine: {flexDirection: 'row', gap: spacing.xs, paddingVertical: 0},
   pill: {
     height: 33,
     justifyContent: 'center',
@@ -117,6 +130,6 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  shortPill: {paddingHorizontal: spacing.sm},
+  slimPill: {paddingHorizontal: 5},
   selectedPill: {backgroundColor: colors.card},
 }));

@@ -26,6 +26,7 @@ export type StackRoutes = {
     | {id?: string; word?: WordId; through?: 'mistakes' | 'notes' | 'words'}
     | undefined;
   Settings: undefined;
+  Help: undefined;
   About: undefined;
   Privacy: undefined;
 };

@@ -7,7 +7,7 @@ import {ScoreCard} from '../components/Certificate/ScoreCard';
 import {Banner, HeroScreen, Row, Section} from '../components/common';
 import {MushafExcerpt} from '../components/MushafPage';
 import {UnsavedBanner} from '../components/Record/StorageBanner';
-import {Unopened} from '../components/Review/Unopened';
+import {Unopened} from '../components/Record/Unopened';
 import {useSession} from '../hooks/useSession';
 import {useFormat} from '../i18n';
 import {isMistake} from '../model/memorisation/mistakes';
@@ -109,7 +109,7 @@ function Certificate({
           icon="flag-outline"
           tone="info"
           title={t('certificate.reached', {
-            ayah: format.ayah(ayahOfWord(reached)),
+            ayah: format.cite(ayahOfWord(reached)),
           })}
           detail={t('certificate.reachedHelp', {judged: results.length, total})}
         />

@@ -1,7 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {LoadingState, Screen} from '../components/common';
 import {useSize} from '../components/MushafPage/useSize';
 import {LivePage} from '../components/Prayer/LivePage';
@@ -10,6 +9,7 @@ import {lowerBarRoom} from '../components/Prayer/lowerBarRoom';
 import {UpperBar} from '../components/Prayer/UpperBar';
 import {useServices} from '../contexts';
 import {useLiveSession} from '../hooks/useLiveSession';
+import {useIsDeaf} from '../hooks/useTroubles';
 import type {StackScreenProps} from '../navigation/routes';
 
 export function ListeningScreen({
@@ -18,11 +18,9 @@ export function ListeningScreen({
   const live = useLiveSession(useServices().prayer);
   const [size, onLayout] = useSize();
   const stopping = useRef(false);
-  const troubled = useStore(
-    useServices().listening.store,
-    state => state.problem !== null,
-  );
-  const guarded = live !== null && (live.hasListened || !troubled);
+  const deaf = useIsDeaf();
+  const room = size && lowerBarRoom(size);
+  const guarded = live !== null && (live.hasListened || !deaf);
 
   // Android's Back is as easily brushed as any button.
   usePreventRemove(guarded, ({data: {action}}) => {
@@ -50,12 +48,12 @@ export function ListeningScreen({
         <>
           <UpperBar live={live} />
           <View onLayout={onLayout} style={styles.body}>
-            {size && (
+            {room && (
               <>
-                <LivePage live={live} />
+                <LivePage live={live} room={room} />
                 <LowerBar
                   live={live}
-                  room={lowerBarRoom(size)}
+                  room={room}
                   guarded={guarded}
                   onStop={stop}
                 />

@@ -2,7 +2,7 @@ import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, ScrollScreen} from '../components/common';
 import {StepBar} from '../components/Review/StepBar';
-import {Unopened} from '../components/Review/Unopened';
+import {Unopened} from '../components/Record/Unopened';
 import {WordReview} from '../components/Review/WordReview';
 import {useServices} from '../contexts';
 import {useSession} from '../hooks/useSession';

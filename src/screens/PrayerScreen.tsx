@@ -8,6 +8,7 @@ import {Guide} from '../components/Prayer/Guide';
 import {EntryRow} from '../components/Record/EntryRow';
 import {StorageBanner} from '../components/Record/StorageBanner';
 import {useServices} from '../contexts';
+import {useToday} from '../hooks/useToday';
 import {useFormat} from '../i18n';
 import {latestPrayers} from '../model/records/entry';
 import {resumesAt} from '../model/records/khatma';
@@ -22,6 +23,7 @@ export function PrayerScreen({
 }: TabScreenProps<'Prayer'>): ReactElement {
   const {t} = useTranslation(['prayer', 'common']);
   const format = useFormat();
+  const today = useToday();
   const {khatmas, records} = useServices();
   const khatma = useStore(khatmas.store, lockedKhatma);
   const recent = latestPrayers(useStore(records.store).entries, RECENT_PRAYERS);
@@ -40,7 +42,7 @@ export function PrayerScreen({
         <AppText variant="small" ink="muted" centred>
           {khatma
             ? t(`opensAt.${khatma.kind}`, {
-                ayah: format.ayah(resumesAt(khatma)),
+                ayah: format.cite(resumesAt(khatma)),
               })
             : t('opensAt.nowhere')}
         </AppText>
@@ -50,8 +52,8 @@ export function PrayerScreen({
         <Section title={t('recent')}>
           {recent.map(entry => (
             <EntryRow
-              withDay
               key={entry.id}
+              today={today}
               entry={entry}
               onPress={() =>
                 navigation.navigate('PrayerSummary', {id: entry.id})
@@ -60,7 +62,7 @@ export function PrayerScreen({
           ))}
         </Section>
       ) : (
-        <Guide />
+        <Guide title={t('guide.title')} />
       )}
     </HeroScreen>
   );

@@ -7,13 +7,14 @@ import {
   Disclaimer,
   EmptyState,
   HeroScreen,
+  LeadCard,
   useIsShort,
 } from '../components/common';
 import {KhatmaUpdateCard} from '../components/Khatma/KhatmaUpdateCard';
 import {PrayerFigures} from '../components/Prayer/PrayerFigures';
 import {RakahRow} from '../components/Prayer/RakahRow';
 import {UnsavedBanner} from '../components/Record/StorageBanner';
-import {Unopened} from '../components/Review/Unopened';
+import {Unopened} from '../components/Record/Unopened';
 import {useSession} from '../hooks/useSession';
 import {useFormat} from '../i18n';
 import {pageOfAyah, type AyahId} from '../model/quran';
@@ -45,14 +46,12 @@ export function PrayerSummaryScreen({
 
   const {id, startedAt, endedAt, rakahs, khatmaUpdate, recovered} = session;
   const heard = rakahs.length > 0;
+  const figures = heard && <PrayerFigures rakahs={rakahs} />;
   const seconds =
     Math.max(0, Date.parse(endedAt) - Date.parse(startedAt)) / 1000;
   const subtitle = [
     format.facts(format.day(startedAt), format.time(startedAt)),
-    format.facts(
-      heard && t('rakahs', {count: rakahs.length}),
-      format.duration(seconds),
-    ),
+    format.duration(seconds),
   ];
   return (
     <HeroScreen
@@ -62,9 +61,11 @@ export function PrayerSummaryScreen({
       time={startedAt}
       lead={
         khatmaUpdate ? (
-          <KhatmaUpdateCard prayerId={id} update={khatmaUpdate} />
+          <KhatmaUpdateCard prayerId={id} update={khatmaUpdate}>
+            {figures}
+          </KhatmaUpdateCard>
         ) : (
-          heard && <PrayerFigures rakahs={rakahs} />
+          heard && <LeadCard>{figures}</LeadCard>
         )
       }
       footer={

@@ -35,8 +35,8 @@ export function ReciteScreen({
       subtitle={t('setup.subtitle')}
       lead={
         <RangeCard
-          passage={draft ?? setup}
-          valid={!draft}
+          chosen={setup}
+          draft={draft}
           onChange={typed => setDraft(recitation.choose(typed) ? null : typed)}
         />
       }>
@@ -49,6 +49,9 @@ export function ReciteScreen({
       <UnsavedBanner />
       <View style={styles.options}>
         <Card style={styles.strictness}>
+          <AppText variant="label" ink="muted">
+            {t('setup.strictness')}
+          </AppText>
           <Segmented
             label={t('setup.strictness')}
             options={STRICTNESSES.map(value => ({

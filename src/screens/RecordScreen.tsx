@@ -2,7 +2,6 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {
-  EmptyState,
   FailedState,
   HeroScreen,
   LoadingState,
@@ -12,20 +11,20 @@ import {DeletableRow} from '../components/Record/DeletableRow';
 import {DeleteDialog} from '../components/Record/DeleteDialog';
 import {FilterBar, type Filter} from '../components/Record/FilterBar';
 import {MistakesCard} from '../components/Record/MistakesCard';
+import {NoSessions} from '../components/Record/NoSessions';
 import {StorageBanner} from '../components/Record/StorageBanner';
 import {useServices} from '../contexts';
+import {useToday} from '../hooks/useToday';
 import {useFormat} from '../i18n';
 import type {Entry} from '../model/records/entry';
-import type {TabScreenProps} from '../navigation/routes';
 
 const dayOf = (entry?: Entry) =>
   entry && new Date(entry.startedAt).toDateString();
 
-export function RecordScreen({
-  navigation,
-}: TabScreenProps<'Record'>): ReactElement {
+export function RecordScreen(): ReactElement {
   const {t} = useTranslation(['record', 'common']);
   const format = useFormat();
+  const today = useToday();
   const {records} = useServices();
   const {entries, status} = useStore(records.store);
   const [filter, setFilter] = useState<Filter>('all');
@@ -49,11 +48,10 @@ export function RecordScreen({
     return dayOf(entry) === dayOf(shown[index - 1]) ? (
       row
     ) : (
-      <Section title={format.day(entry.startedAt)}>{row}</Section>
+      <Section title={format.day(entry.startedAt, today)}>{row}</Section>
     );
   }
 
-  const kind = filter === 'all' ? 'prayer' : filter;
   return (
     <HeroScreen
       title={t('common:tabs.Record')}
@@ -78,15 +76,7 @@ export function RecordScreen({
       )}
       {status === 'loading' && shown.length === 0 && <LoadingState />}
       {status === 'ready' && shown.length === 0 && (
-        <EmptyState
-          icon="history"
-          title={t(any ? `none.${kind}` : 'empty')}
-          action={{
-            label: t(`begin.${kind}`),
-            onPress: () =>
-              navigation.navigate(kind === 'prayer' ? 'Prayer' : 'Recite'),
-          }}
-        />
+        <NoSessions filter={filter} />
       )}
       {doomed && (
         <DeleteDialog entry={doomed} onClose={() => setDoomed(null)} />

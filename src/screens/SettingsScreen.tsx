@@ -12,6 +12,7 @@ import {
   SwitchRow,
 } from '../components/common';
 import {UnsavedBanner} from '../components/Record/StorageBanner';
+import {AudioSettings} from '../components/Settings/AudioSettings';
 import {ThemeChoice} from '../components/Settings/ThemeChoice';
 import {EngineSettings, SharingSettings} from '../components/Sharing';
 import {useServices} from '../contexts';
@@ -82,12 +83,21 @@ export function SettingsScreen({
       <Appearance />
       <SharingSettings />
       <EngineSettings />
-      <Row
-        icon="information-variant"
-        title={t('about:title')}
-        detail={t('settings:aboutDetail')}
-        onPress={() => navigation.navigate('About')}
-      />
+      <AudioSettings />
+      <Section title={t('appName')}>
+        <Row
+          icon="help"
+          title={t('settings:help.title')}
+          detail={t('settings:help.detail')}
+          onPress={() => navigation.navigate('Help')}
+        />
+        <Row
+          icon="information-variant"
+          title={t('about:title')}
+          detail={t('settings:aboutDetail')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Section>
       <Disclaimer />
     </ScrollScreen>
   );

@@ -5,7 +5,6 @@ export const spacing = {
   lg: 16,
   xl: 24,
   xxl: 32,
-  huge: 40,
 } as const;
 
 export const radii = {

@@ -17,6 +17,8 @@ export interface Theme {
     card: string;
     /** A faint dividing line. */
     line: string;
+    /** The same on the lead card. */
+    cardLine: string;
     /** The edge of a control, which must be seen. */
     outline: string;
     primary: string;
@@ -66,6 +68,7 @@ const light: Theme = {
     surface: '#FFFFFF',
     card: '#E1FFD1',
     line: '#D7E7DB',
+    cardLine: '#236E2829',
     outline: '#7C8A80',
     primary: '#2E7D32',
     danger: '#B91C1C',
@@ -84,7 +87,7 @@ const light: Theme = {
   page: {
     paper: '#FFFFFF',
     ink: '#1C1B18',
-    faded: '#92928D',
+    faded: '#757571',
     ornament: '#9A7B2E',
     marker: '#7D5D10',
     ornamentWash: '#F6F1E3',
@@ -124,7 +127,7 @@ const paper: Theme = {
   page: {
     ...light.page,
     paper: '#FBF6E9',
-    faded: '#938C79',
+    faded: '#77705E',
     ornamentWash: '#F1E8CF',
     wash: '#DFF0D0',
   },
@@ -148,6 +151,7 @@ const dark: Theme = {
     surface: '#18243A',
     card: '#16362F',
     line: '#2A3850',
+    cardLine: '#6FD58A29',
     outline: '#7686A0',
     ring: '#6FD58A',
     scrim: '#03060CBF',
@@ -163,7 +167,7 @@ const dark: Theme = {
   page: {
     paper: '#0E1726',
     ink: '#E9E6DC',
-    faded: '#5C677A',
+    faded: '#768296',
     ornament: '#C9AE6B',
     marker: '#DCC382',
     ornamentWash: '#1F252E',

@@ -55,3 +55,13 @@ test('a value goes into a string as it is', () => {
     "<Rak'ah> & 1: one more",
   );
 });
+
+test.each([
+  [3, 'Al-Mulk 3', 'الآية ٣ من سورة الملك'],
+  [4, 'Al-Mulk 3–4', 'الآيتين ٣ و٤ من سورة الملك'],
+  [5, 'Al-Mulk 3–5', 'الآيات ٣–٥ من سورة الملك'],
+  [31, 'Al-Mulk 3 – Al-Qalam 1', 'الملك ٣ – القلم ١'],
+])('67:3–%d is cited as "%s"', (last, ...cited) => {
+  const from = ayahId(67, 3);
+  expect([en, ar].map(({cite}) => cite(from, from + last - 3))).toEqual(cited);
+});

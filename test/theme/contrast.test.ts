@@ -80,8 +80,8 @@ describe.each(Object.values(THEMES))(
       ).toEqual([]);
     });
 
-    test('words that are only context can still be made out', () => {
-      expect(pairsUnder(CONTROLS, [page.faded], [page.paper])).toEqual([]);
+    test('words that are only context still read', () => {
+      expect(pairsUnder(TEXT, [page.faded], [page.paper])).toEqual([]);
     });
 
     test('the edges of controls and the rings can be seen', () => {

@@ -6,8 +6,7 @@ import {useServices} from '../../contexts';
 import {mistakenWords} from '../../model/memorisation/mistakes';
 import type {RecitationSession} from '../../model/memorisation/session';
 import {spacing} from '../../theme';
-import {Button, useIsShort} from '../common';
-import {SideButton} from '../Review/SideButton';
+import {Button, SideButton, useIsShort} from '../common';
 
 export function Actions({session}: {session: RecitationSession}): ReactElement {
   const {t} = useTranslation(['recite', 'common']);

@@ -62,7 +62,7 @@ const useStyles = themedStyles(({colors}) => ({
     height: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    backgroundColor: `${colors.good}29`,
+    backgroundColor: colors.cardLine,
   },
   done: {height: 3, borderRadius: radii.pill, backgroundColor: colors.info},
   line: {

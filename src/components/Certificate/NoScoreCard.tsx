@@ -32,7 +32,7 @@ export function NoScoreCard({
         message={t(`noScore.${cause}`, {
           passage: format.passage(session),
           ayah:
-            elsewhere && format.ayah(ayahId(elsewhere.surah, elsewhere.ayah)),
+            elsewhere && format.cite(ayahId(elsewhere.surah, elsewhere.ayah)),
         })}
       />
       {session.state === 'checking' && <CheckStatus session={session} />}

@@ -1,27 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
 import {positionOf, type KhatmaKind} from '../../model/records/khatma';
 import {lockedKhatma} from '../../services/prayer/khatmas';
-import {spacing, themedStyles} from '../../theme';
-import {
-  AppText,
-  Icon,
-  LeadCard,
-  Switch,
-  Tappable,
-  useIsShort,
-  type IconName,
-} from '../common';
+import {spacing} from '../../theme';
+import {AppText, CardLinks, LeadCard, Switch, useIsShort} from '../common';
 import {KhatmaPlace} from './KhatmaPlace';
 import {PositionDialog} from './PositionDialog';
 
 /** One khatma at a time, the locked one first: its place, its lock, and the way to the other. */
 export function KhatmaCard(): ReactElement {
   const {t} = useTranslation('prayer');
-  const styles = useStyles();
   const short = useIsShort();
   const {khatmas} = useServices();
   const both = useStore(khatmas.store);
@@ -52,25 +43,27 @@ export function KhatmaCard(): ReactElement {
             <AppText
               aria-hidden
               variant="caption"
-              ink={khatma.locked ? 'good' : 'muted'}
-              maxFontSizeMultiplier={1.2}>
+              ink={khatma.locked ? 'good' : 'muted'}>
               {t(khatma.locked ? 'khatma.locked' : 'khatma.unlocked')}
             </AppText>
           </View>
         }
       />
-      <View style={short ? styles.linksBeside : styles.linksBelow}>
-        <Link
-          icon="pencil-outline"
-          label={t('khatma.setPosition')}
-          onPress={() => setSetting(true)}
-        />
-        <Link
-          icon="swap-horizontal"
-          label={t(`khatma.names.${other}`)}
-          onPress={() => setKind(other)}
-        />
-      </View>
+      <CardLinks
+        beside={short}
+        links={[
+          {
+            icon: 'pencil-outline',
+            label: t('khatma.setPosition'),
+            onPress: () => setSetting(true),
+          },
+          {
+            icon: 'swap-horizontal',
+            label: t(`khatma.names.${other}`),
+            onPress: () => setKind(other),
+          },
+        ]}
+      />
       {setting && (
         <PositionDialog khatma={khatma} onClose={() => setSetting(false)} />
       )}
@@ -78,50 +71,11 @@ export function KhatmaCard(): ReactElement {
   );
 }
 
-function Link({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  onPress(): void;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <Tappable onPress={onPress} style={styles.link}>
-      <Icon name={icon} size={18} ink="good" />
-      <AppText variant="label" ink="good">
-        {label}
-      </AppText>
-    </Tappable>
-  );
-}
-
-const useStyles = themedStyles(({colors}) => {
-  const borderColor = `${colors.good}29`;
-  return {
-    wideCard: {
-      flexDirection: 'row',
-      gap: spacing.lg,
-      paddingVertical: spacing.sm,
-    },
-    lock: {alignItems: 'center'},
-    linksBelow: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'space-between',
-      marginBottom: -spacing.md,
-      paddingTop: spacing.xs,
-      borderTopWidth: 1,
-      borderColor,
-    },
-    linksBeside: {paddingStart: spacing.md, borderStartWidth: 1, borderColor},
-    link: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 6,
-      paddingHorizontal: spacing.xs,
-    },
-  };
+const styles = StyleSheet.create({
+  wideCard: {
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  lock: {alignItems: 'center'},
 });

@@ -5,9 +5,10 @@ import {useFormat} from '../../i18n';
 import type {AyahId} from '../../model/quran';
 import {progressAt} from '../../model/records/khatma';
 import {spacing} from '../../theme';
-import {AppText, Ring} from '../common';
+import {AppText, Ring, useHasLargeText} from '../common';
 
-const NARROW_PHONE = 380;
+/** Under this width, a long surah's name needs some of the ring's room. */
+const ROOMY = 380;
 
 interface KhatmaPlaceProps {
   caption: string;
@@ -28,11 +29,13 @@ export function KhatmaPlace({
 }: KhatmaPlaceProps): ReactElement {
   const {t} = useTranslation('prayer');
   const format = useFormat();
-  const narrow = useWindowDimensions().width < NARROW_PHONE;
+  const narrow = useWindowDimensions().width < ROOMY;
+  const largeText = useHasLargeText();
   const progress = completed ? 1 : progressAt(ayah);
   return (
     <View style={styles.lines}>
-      <View style={styles.place}>
+      <View
+        style={[styles.place, largeText ? styles.wrapping : styles.yielding]}>
         <Ring
           size={narrow ? 56 : 76}
           progress={progress}
@@ -43,9 +46,7 @@ export function KhatmaPlace({
           <AppText variant="small" ink="muted">
             {caption}
           </AppText>
-          <AppText
-            variant={narrow ? 'strong' : 'heading'}
-            maxFontSizeMultiplier={1.5}>
+          <AppText variant={narrow ? 'strong' : 'heading'}>
             {format.ayah(ayah)}
           </AppText>
           <AppText variant="small" ink="muted">
@@ -82,5 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  yielding: {flexBasis: 0},
+  wrapping: {flexWrap: 'wrap'},
   words: {flexShrink: 1},
 });

@@ -1,12 +1,12 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
 import {useFormat} from '../../i18n';
 import {ayahAt, hasMoved, type KhatmaUpdate} from '../../model/records/khatma';
-import {spacing, type Ink} from '../../theme';
-import {AppText, Button, Icon, LeadCard, type IconName} from '../common';
+import {spacing} from '../../theme';
+import {Button, LeadCard, Note} from '../common';
 import {KhatmaPlace} from './KhatmaPlace';
 
 function captionOf(update: KhatmaUpdate, latest: boolean) {
@@ -23,9 +23,11 @@ function captionOf(update: KhatmaUpdate, latest: boolean) {
 export function KhatmaUpdateCard({
   prayerId,
   update,
+  children,
 }: {
   prayerId: string;
   update: KhatmaUpdate;
+  children: ReactNode;
 }): ReactElement {
   const {t} = useTranslation(['prayer', 'common']);
   const format = useFormat();
@@ -66,31 +68,11 @@ export function KhatmaUpdateCard({
           )
         }
       />
+      {children}
     </LeadCard>
   );
 }
 
-function Note({
-  icon,
-  ink,
-  text,
-}: {
-  icon: IconName;
-  ink: Ink;
-  text: string;
-}): ReactElement {
-  return (
-    <View style={styles.note}>
-      <Icon name={icon} ink={ink} size={22} />
-      <AppText variant="label" ink={ink} style={styles.words}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  note: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  words: {flex: 1},
   undo: {marginHorizontal: -spacing.sm},
 });

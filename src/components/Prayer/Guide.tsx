@@ -8,11 +8,11 @@ const STEPS = [
   ['review', 'format-list-checks'],
 ] as const;
 
-/** For someone who hasn't followed a prayer yet. */
-export function Guide(): ReactElement {
+/** The three steps of following a prayer. */
+export function Guide({title}: {title: string}): ReactElement {
   const {t} = useTranslation('prayer');
   return (
-    <Section title={t('guide.title')}>
+    <Section title={title}>
       {STEPS.map(([step, icon]) => (
         <Row
           key={step}

@@ -1,24 +1,28 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {pageOfWord, wordText, type WordId} from '../../model/quran';
-import {layOutPage, tokensOf} from '../../model/quran/layout';
+import {StyleSheet, Text, View} from 'react-native';
+import {pageOfWord, type WordId} from '../../model/quran';
+import {layOutPage, tokensOf, type PlacedToken} from '../../model/quran/layout';
+import {useTheme} from '../../theme';
 import {QuranText} from '../MushafPage';
 
 /** The Hafs font's space, and a little for rounding. */
 const SPACE_EMS = 0.26;
 
-/** How wide the words run when set freely, in ems. */
-function widthOf(words: readonly WordId[]): number {
+/** The words, with a marker where one ayah ends and the next begins. */
+function tokensFor(words: readonly WordId[]): PlacedToken[] {
   return [...new Set(words.map(pageOfWord))]
     .flatMap(page => layOutPage(page).flatMap(tokensOf))
-    .filter(({kind, word}) => kind === 'word' && words.includes(word))
-    .reduce((sum, {width, stretch}) => sum + width / stretch + SPACE_EMS, 0);
+    .filter(({word}) => words.includes(word))
+    .filter(
+      ({kind, word}) =>
+        kind === 'word' || (kind === 'marker' && word !== words.at(-1)),
+    );
 }
 
 interface LargeWordsProps {
   words: readonly WordId[];
-  /** They are set smaller only when that many wouldn't fit the width: no word is ever cut. */
   size: number;
+  /** Words that would run wider are condensed, as on a full line of the page, and keep their height. */
   width: number;
   color: string;
   testID: string;
@@ -31,14 +35,27 @@ export const LargeWords = memo(function Words({
   color,
   testID,
 }: LargeWordsProps): ReactElement {
+  const marker = {color: useTheme().page.marker};
+  const tokens = tokensFor(words);
+  const natural =
+    size *
+    tokens.reduce(
+      (ems, token) => ems + token.width / token.stretch + SPACE_EMS,
+      0,
+    );
+  const scaleX = Math.min(1, width / natural);
   return (
     <View style={[styles.line, {width}]}>
       <QuranText
         testID={testID}
-        size={Math.min(size, width / widthOf(words))}
+        size={size}
         color={color}
-        style={{width: 2 * width}}>
-        {words.map(wordText).join(' ')}
+        style={{width: natural + 2 * size, transform: [{scaleX}]}}>
+        {tokens.map(({kind, text}, index) => (
+          <Text key={index} style={kind === 'marker' && marker}>
+            {index > 0 ? ` ${text}` : text}
+          </Text>
+        ))}
       </QuranText>
     </View>
   );

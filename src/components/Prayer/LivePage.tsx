@@ -2,13 +2,19 @@ import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import type {LivePrayer} from '../../services/prayer';
 import {ListeningPage} from '../Listening';
+import type {LowerBarRoom} from './lowerBarRoom';
 import {Waiting} from './Waiting';
 
 /** Every rak'ah goes back to al-Fatiha. */
 const UPCOMING = [1];
 
-export function LivePage({live}: {live: LivePrayer}): ReactElement {
-  const {page, current, next, awaited, shared} = useStore(live.view);
+interface LivePageProps {
+  live: LivePrayer;
+  room: LowerBarRoom;
+}
+
+export function LivePage({live, room}: LivePageProps): ReactElement {
+  const {page, current, next, awaited, shared, prompt} = useStore(live.view);
   return page === null ? (
     <Waiting shared={shared} />
   ) : (
@@ -18,6 +24,7 @@ export function LivePage({live}: {live: LivePrayer}): ReactElement {
       current={current}
       markedAyah={awaited}
       focus={next}
+      covered={prompt.length > 0 ? room.promptHeight - room.height : 0}
       upcoming={UPCOMING}
     />
   );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
-import {useServices} from '../../contexts';
+import {useHasUnsaved} from '../../hooks/useTroubles';
 import type {LivePrayer} from '../../services/prayer';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
 import {Button, Chip} from '../common';
@@ -32,10 +32,7 @@ export function LowerBar({
   const {t} = useTranslation(['prayer', 'common']);
   const styles = useStyles();
   const {page} = useTheme();
-  const unsaved = useStore(
-    useServices().documents.store,
-    health => health.unsaved.length > 0,
-  );
+  const unsaved = useHasUnsaved();
   const prompting = useStore(live.view, view => view.prompt.length > 0);
   const words = useStore(
     live.view,
@@ -46,14 +43,17 @@ export function LowerBar({
     ),
   );
 
+  // Only a prompt is worth covering any of the page.
+  const height = prompting ? room.promptHeight : room.height;
+
   return (
     <View style={[styles.bar, {height: room.height}]}>
       {words.length > 0 ? (
-        <View style={[styles.words, {height: room.promptHeight}]}>
+        <View style={[styles.words, {height}]}>
           <LargeWords
             testID={prompting ? 'prompt' : 'shared'}
             words={words}
-            size={room.promptSize}
+            size={(room.promptSize * height) / room.promptHeight}
             width={room.width - STOP_SIZE - spacing.md - 3 * spacing.xs}
             color={prompting ? page.ink : page.green}
           />

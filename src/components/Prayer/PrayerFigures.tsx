@@ -1,37 +1,36 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useFormat} from '../../i18n';
 import type {Rakah} from '../../model/prayer/rakah';
 import {countAyahs} from '../../model/records/passages';
-import {AppText, LeadCard} from '../common';
+import {spacing} from '../../theme';
+import {Tally} from '../common';
 
-/** Leads the summary of a prayer that had no khatma. */
 export function PrayerFigures({rakahs}: {rakahs: Rakah[]}): ReactElement {
   const {t} = useTranslation('prayer');
-  const format = useFormat();
-  const figures = [
-    ['rakahs', rakahs.length],
-    ['ayahs', countAyahs(rakahs)],
-    ['slips', rakahs.flatMap(rakah => rakah.slips).length],
-  ] as const;
+  const slips = rakahs.flatMap(rakah => rakah.slips).length;
   return (
-    <LeadCard style={styles.card}>
-      {figures.map(([name, value]) => (
-        <View accessible key={name} style={styles.figure}>
-          <AppText variant="figure" ink="deep" centred>
-            {format.number(value)}
-          </AppText>
-          <AppText variant="small" ink="muted" centred>
-            {t(`summary.figures.${name}`)}
-          </AppText>
-        </View>
-      ))}
-    </LeadCard>
+    <View style={styles.figures}>
+      <Tally
+        icon="mosque-outline"
+        count={rakahs.length}
+        label={t('summary.figures.rakahs')}
+      />
+      <Tally
+        icon="book-open-page-variant-outline"
+        count={countAyahs(rakahs)}
+        label={t('summary.figures.ayahs')}
+      />
+      <Tally
+        icon="swap-vertical-bold"
+        tone="bad"
+        count={slips}
+        label={t('summary.figures.slips')}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', flexWrap: 'wrap'},
-  figure: {flexGrow: 1, minWidth: '25%', gap: 2},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

@@ -7,7 +7,6 @@ import type {Rakah, Slip} from '../../model/prayer/rakah';
 import {ayahId, type AyahId} from '../../model/quran';
 import {ayahAt} from '../../model/records/khatma';
 import {AppText, Row} from '../common';
-import {nameAyahs} from './heading';
 
 function describeSlip(
   slip: Slip,
@@ -17,8 +16,8 @@ function describeSlip(
   const [at, wentTo] = [ayahAt(slip.at), ayahAt(slip.wentTo)];
   const what =
     wentTo > at && wentTo - at <= LONGEST_SKIP
-      ? t('summary.skipped', {passage: nameAyahs(at, wentTo - 1, format)})
-      : t('summary.slid', {at: format.ayah(at), wentTo: format.ayah(wentTo)});
+      ? t('summary.skipped', {passage: format.cite(at, wentTo - 1)})
+      : t('summary.slid', {at: format.cite(at), wentTo: format.cite(wentTo)});
   return slip.returned ? t('summary.returned', {slip: what}) : what;
 }
 
@@ -38,16 +37,20 @@ export function RakahRow({rakah, onOpen}: RakahRowProps): ReactElement {
   const {t} = useTranslation('prayer');
   const format = useFormat();
   const {index, segments, slips, passedOver, silent} = rakah;
-  const badge = format.number(index);
   if (silent) {
-    return <Row badge={badge} tone="neutral" title={t('summary.silent')} />;
+    return <Row number={index} title={t('summary.silent')} />;
   }
 
   const {surah, fromAyah} = segments[0] ?? {surah: 1, fromAyah: 1};
   const notes = [
     ...passedOver.map(passage => ({
       ink: 'warn' as const,
-      text: t('summary.passedOver', {passage: format.passage(passage)}),
+      text: t('summary.passedOver', {
+        passage: format.cite(
+          ayahId(passage.surah, passage.fromAyah),
+          ayahId(passage.surah, passage.toAyah),
+        ),
+      }),
     })),
     ...slips.map(slip => ({
       ink: 'bad' as const,
@@ -56,7 +59,7 @@ export function RakahRow({rakah, onOpen}: RakahRowProps): ReactElement {
   ];
   return (
     <Row
-      badge={badge}
+      number={index}
       title={segments.map(format.passage).join('\n') || format.surah(1)}
       detail={
         <>

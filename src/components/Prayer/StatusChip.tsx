@@ -1,31 +1,20 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
-import {useServices} from '../../contexts';
+import {useIsDeaf} from '../../hooks/useTroubles';
 import type {PrayerStatus} from '../../model/prayer/events';
-import {radii, spacing, useTheme, type Tone} from '../../theme';
-import {AppText, Icon, useIsShort, type IconName} from '../common';
-
-const LOOKS: Record<PrayerStatus | 'off', [Tone, IconName]> = {
-  searching: ['warn', 'magnify'],
-  following: ['good', 'check-bold'],
-  paused: ['info', 'pause'],
-  offTrack: ['bad', 'swap-vertical-bold'],
-  off: ['neutral', 'microphone-off'],
-};
+import {radii, spacing, useTheme} from '../../theme';
+import {AppText, Icon, useIsShort} from '../common';
+import {PRAYER_LOOKS} from './statusLooks';
 
 /** Read from a metre and a half by its colour and its large icon. It is pale until the place is known. */
 export function StatusChip({status}: {status: PrayerStatus}): ReactElement {
   const {t} = useTranslation('prayer');
   const {colors, washes} = useTheme();
-  const deaf = useStore(
-    useServices().listening.store,
-    state => state.problem !== null,
-  );
+  const deaf = useIsDeaf();
   const height = useIsShort() ? 36 : 40;
   const shown = deaf ? 'off' : status;
-  const [tone, icon] = LOOKS[shown];
+  const {tone, icon} = PRAYER_LOOKS[shown];
   const [backgroundColor, color] =
     deaf || status === 'searching'
       ? [washes[tone], colors[tone]]

@@ -5,18 +5,17 @@ import {useShallow} from 'zustand/react/shallow';
 import {useFormat} from '../../i18n';
 import type {LivePrayer} from '../../services/prayer';
 import {ListeningBar} from '../Listening';
-import {headingOf} from './heading';
+import {factsOf, headingOf} from './heading';
 import {StatusChip} from './StatusChip';
 
 export function UpperBar({live}: {live: LivePrayer}): ReactElement {
   const {t} = useTranslation('prayer');
   const format = useFormat();
-  const status = useStore(live.view, view => view.status);
-  const heading = useStore(
-    live.view,
-    useShallow(view => headingOf(view, t, format)),
-  );
+  const facts = useStore(live.view, useShallow(factsOf));
   return (
-    <ListeningBar {...heading} trailing={<StatusChip status={status} />} />
+    <ListeningBar
+      {...headingOf(facts, t, format)}
+      trailing={<StatusChip status={facts.status} />}
+    />
   );
 }

@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
+import {useIsDeaf} from '../../hooks/useTroubles';
 import {wordText, type WordId} from '../../model/quran';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
-import {AppText, Column, Disc, useIsShort} from '../common';
+import {AppText, Column, Disc, useIsNarrow, useIsShort} from '../common';
 import {LevelBars, ListeningBanner} from '../Listening';
 import {QuranText} from '../MushafPage';
 
@@ -14,13 +15,10 @@ const MOST_WORDS = 8;
 /** Stands in the page's place until the first one is found. */
 export function Waiting({shared}: {shared: readonly WordId[]}): ReactElement {
   const styles = useStyles();
-  const troubled = useStore(
-    useServices().listening.store,
-    state => state.problem !== null,
-  );
+  const deaf = useIsDeaf();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.stage}>
-      <Column>{troubled ? <Troubled /> : <Hearing shared={shared} />}</Column>
+      <Column>{deaf ? <Troubled /> : <Hearing shared={shared} />}</Column>
     </ScrollView>
   );
 }
@@ -45,7 +43,8 @@ function Hearing({shared}: {shared: readonly WordId[]}): ReactElement {
   const {t} = useTranslation('prayer');
   const styles = useStyles();
   const {page} = useTheme();
-  const size = useIsShort() ? 72 : 152;
+  const narrow = useIsNarrow();
+  const size = useIsShort() || narrow ? 72 : 152;
   const starting = useStore(
     useServices().listening.store,
     state => state.phase === 'starting',
@@ -58,7 +57,7 @@ function Hearing({shared}: {shared: readonly WordId[]}): ReactElement {
         </View>
       </View>
       {shared.length > 0 ? (
-        <QuranText testID="shared" size={40} color={page.green}>
+        <QuranText testID="shared" size={narrow ? 32 : 40} color={page.green}>
           {shared.slice(-MOST_WORDS).map(wordText).join(' ')}
         </QuranText>
       ) : (

@@ -4,22 +4,21 @@ import type {PrayerView} from '../../model/prayer/events';
 import {ayahOfWord, getAyah, type AyahId} from '../../model/quran';
 import type {Ink} from '../../theme';
 
-export interface Heading {
+/** What the upper bar is worded from. Unlike the view, it doesn't change with every word. */
+interface Facts extends Pick<
+  PrayerView,
+  'status' | 'rakah' | 'page' | 'wentTo'
+> {
+  ayah: AyahId | null;
+  finding: boolean;
+  passedFrom: AyahId | undefined;
+  passedTo: AyahId | undefined;
+}
+
+interface Heading {
   title: string;
   line: string;
   ink: Ink;
-}
-
-/** "Al-Mulk 4–5", or "Al-Mulk 30 – Al-Qalam 1" across two surahs. */
-export function nameAyahs(from: AyahId, to: AyahId, format: Formats): string {
-  const [first, last] = [getAyah(from), getAyah(to)];
-  return first.surah === last.surah
-    ? format.passage({
-        surah: first.surah,
-        fromAyah: first.number,
-        toAyah: last.number,
-      })
-    : `${format.ayah(from)} – ${format.ayah(to)}`;
 }
 
 /** The ayah that he is reciting, or else the one that he should be. */
@@ -33,14 +32,26 @@ function ayahInView({
   return awaited ?? (word === null ? null : ayahOfWord(word));
 }
 
+export function factsOf(view: PrayerView): Facts {
+  const {status, rakah, page, wentTo, shared, passedOver} = view;
+  return {
+    status,
+    rakah,
+    page,
+    wentTo,
+    ayah: ayahInView(view),
+    finding: shared.length > 0,
+    passedFrom: passedOver?.from,
+    passedTo: passedOver?.to,
+  };
+}
+
 /** What the upper bar says: the ayah, and under it the one most pressing fact. */
 export function headingOf(
-  view: PrayerView,
+  {status, rakah, page, wentTo, ayah, finding, passedFrom, passedTo}: Facts,
   t: TFunction<'prayer'>,
   format: Formats,
 ): Heading {
-  const {rakah, page, wentTo, passedOver, shared} = view;
-  const ayah = ayahInView(view);
   if (ayah === null || page === null) {
     return {
       title: t('live.title'),
@@ -57,16 +68,21 @@ export function headingOf(
         : t('live.wentTo', {ayah: format.ayah(wentTo)});
     return {title, line, ink: 'bad'};
   }
-  if (shared.length > 0) {
+  if (finding) {
     return {title, line: t('live.shared'), ink: 'warn'};
   }
-  if (passedOver) {
-    const passage = nameAyahs(passedOver.from, passedOver.to, format);
+  if (passedFrom !== undefined) {
+    const passage = format.cite(passedFrom, passedTo);
     return {title, line: t('live.passedOver', {passage}), ink: 'warn'};
   }
-  return {
-    title,
-    line: t('live.place', {rakah, juz: getAyah(ayah).juz, page}),
-    ink: 'muted',
-  };
+  const {juz, sajda} = getAyah(ayah);
+  if (sajda && status === 'following') {
+    return {title, line: t('live.sajda'), ink: 'info'};
+  }
+  // Between two recitations the rak'ah isn't known: a takbir may be a sajda's, or lead to the last salam.
+  const line =
+    status === 'paused'
+      ? format.place(ayah)
+      : t('live.place', {rakah, juz, page});
+  return {title, line, ink: 'muted'};
 }

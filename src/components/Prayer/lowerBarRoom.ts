@@ -16,11 +16,8 @@ const PAGE_SHARE = 0.89;
 
 const SLIM = 56;
 
-/** What the prompt may take in landscape and still leave three lines, with the due one in the middle. */
-const LANDSCAPE_PROMPT_SHARE = 0.28;
-
 export interface LowerBarRoom extends Size {
-  /** Twice the page's type. A phone on its side has room only for about twice its upright type. */
+  /** Twice the page's type. */
   promptSize: number;
   promptHeight: number;
 }
@@ -32,12 +29,8 @@ export interface LowerBarRoom extends Size {
 export function lowerBarRoom({width, height}: Size): LowerBarRoom {
   const page = {width, height: height * PAGE_SHARE};
   const landscape = isLandscape(page);
-  const promptSize = landscape
-    ? Math.min(
-        2 * fillWidth([], width).em,
-        (height * LANDSCAPE_PROMPT_SHARE) / PROMPT_LINE,
-      )
-    : 2 * fitPage(FULL_PAGE, page).em;
+  const {em} = landscape ? fillWidth([], width) : fitPage(FULL_PAGE, page);
+  const promptSize = 2 * em;
   const promptHeight = Math.max(SLIM, Math.round(promptSize * PROMPT_LINE));
   return {
     width,

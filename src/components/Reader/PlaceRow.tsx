@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormat, useLanguage} from '../../i18n';
 import {getPageOutline, getSurah, juzOpening} from '../../model/quran';
 import type {Place} from '../../model/search';
-import {AppText, Row, type RowProps} from '../common';
+import {AppText, Row, useHasLargeText, type RowProps} from '../common';
 import {QuranText} from '../MushafPage';
 
 interface PlaceRowProps extends Place {
@@ -20,6 +20,7 @@ export const PlaceRow = memo(function RowOfPlace({
   const {t} = useTranslation(['mushaf', 'common']);
   const format = useFormat();
   const inArabic = useLanguage() === 'ar';
+  const largeText = useHasLargeText();
   const {kind, number, ayah, page} = place;
   const onPage = t('index.shortPage', {page});
 
@@ -28,7 +29,7 @@ export const PlaceRow = memo(function RowOfPlace({
       case 'surah': {
         const {nameAr, meaningEn, meccan, ayahCount} = getSurah(number);
         return {
-          badge: format.number(number),
+          number,
           title: format.surah(number),
           detail: format.facts(
             inArabic ? t(meccan ? 'index.meccan' : 'index.medinan') : meaningEn,
@@ -37,7 +38,7 @@ export const PlaceRow = memo(function RowOfPlace({
           trailing: (
             <View style={styles.end}>
               {!inArabic && (
-                <AppText language="ar" ink="deep" maxFontSizeMultiplier={1.2}>
+                <AppText language="ar" ink="deep">
                   {nameAr}
                 </AppText>
               )}
@@ -50,7 +51,7 @@ export const PlaceRow = memo(function RowOfPlace({
       }
       case 'juz':
         return {
-          badge: format.number(number),
+          number,
           title: t('common:juz', {juz: number}),
           detail: format.facts(format.ayah(ayah), onPage),
           trailing: (
@@ -77,7 +78,14 @@ export const PlaceRow = memo(function RowOfPlace({
     }
   }
 
-  return <Row {...describe()} onPress={() => onOpen(place)} />;
+  const {trailing, ...row} = describe();
+  return (
+    <Row
+      {...row}
+      trailing={!largeText && trailing}
+      onPress={() => onOpen(place)}
+    />
+  );
 });
 
 const styles = StyleSheet.create({end: {alignItems: 'flex-end'}});

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {useServices} from '../../contexts';
+import {useIsDeaf} from '../../hooks/useTroubles';
 import type {RecitationRun} from '../../services/recitation';
 import {spacing} from '../../theme';
-import {Button, useIsShort} from '../common';
+import {Button, useHasLargeText, useIsShort} from '../common';
 import {Prompt} from './Prompt';
 
 interface ControlsProps {
@@ -16,11 +16,8 @@ interface ControlsProps {
 export function Controls({run, onEnd}: ControlsProps): ReactElement {
   const {t} = useTranslation('recite');
   const short = useIsShort();
-  const roomForIcons = useWindowDimensions().fontScale < 1.3;
-  const deaf = useStore(
-    useServices().listening.store,
-    state => state.problem !== null,
-  );
+  const roomForIcons = !useHasLargeText();
+  const deaf = useIsDeaf();
   const showing = useStore(run.view, view => view.waiting !== null);
   return (
     <View style={[styles.bar, short && styles.shortBar]}>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
+import {useHasUnsaved} from '../../hooks/useTroubles';
 import {useFormat} from '../../i18n';
 import type {RecitationView} from '../../model/memorisation/LiveRecitation';
 import {ayahId} from '../../model/quran';
@@ -34,11 +35,11 @@ function promptOf(view: RecitationView): keyof typeof INKS | null {
 export function Prompt({run}: {run: RecitationRun}): ReactElement {
   const {t} = useTranslation('recite');
   const format = useFormat();
-  const {listening, documents} = useServices();
+  const {listening} = useServices();
   const asked = useStore(run.view, promptOf);
   const elsewhere = useStore(run.view, view => view.elsewhere);
   const hears = useStore(listening.store, ({phase}) => phase === 'listening');
-  const unsaved = useStore(documents.store, state => state.unsaved.length > 0);
+  const unsaved = useHasUnsaved();
   const prompt = asked ?? (unsaved ? 'unsaved' : null);
   if (!prompt || (!hears && prompt !== 'ended')) {
     return <SoundLevel />;

@@ -27,7 +27,7 @@ export function DeleteDialog({
       message={t(`deletion.${entry.kind}Help`)}
       action={{kind: 'danger', label: t('common:delete'), onPress: confirm}}
       onClose={onClose}>
-      <EntryRow withDay entry={entry} />
+      <EntryRow today={Date.now()} entry={entry} />
     </Dialog>
   );
 }

@@ -4,6 +4,9 @@ import type {Entry} from '../../model/records/entry';
 import {Chip, Row, type IconName, type RowProps} from '../common';
 import {useEntryWords} from './useEntryWords';
 
+/** A lower score marks a passage as one to come back to. */
+const SOUND_SCORE = 90;
+
 function iconAt(time: string): IconName {
   const hour = new Date(time).getHours();
   if (hour >= 4 && hour < 8) {
@@ -14,13 +17,13 @@ function iconAt(time: string): IconName {
 
 interface EntryRowProps extends Partial<RowProps> {
   entry: Entry;
-  /** For a list that has no headings of days. */
-  withDay?: boolean;
+  /** Given by a list that has no headings of days, so that the row names its own. */
+  today?: number;
 }
 
 export function EntryRow({
   entry,
-  withDay,
+  today,
   trailing,
   ...row
 }: EntryRowProps): ReactElement {
@@ -34,14 +37,17 @@ export function EntryRow({
       tone={kind === 'prayer' ? 'good' : 'info'}
       title={name}
       detail={format.facts(
-        withDay && format.day(startedAt),
+        today !== undefined && format.day(startedAt, today),
         format.time(startedAt),
         outcome,
       )}
       trailing={
         trailing ??
         (score === null ? undefined : (
-          <Chip tone="good" label={format.percent(score)} />
+          <Chip
+            tone={score >= SOUND_SCORE ? 'good' : 'warn'}
+            label={format.percent(score)}
+          />
         ))
       }
       {...row}

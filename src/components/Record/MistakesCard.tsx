@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../i18n';
 import {rankMistakes} from '../../model/memorisation/mistakes';
-import {getWord, wordText} from '../../model/quran';
+import {ayahOfWord, wordText} from '../../model/quran';
 import type {Entry} from '../../model/records/entry';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
 import {AppText, Icon, LeadCard, Tappable, useIsShort} from '../common';
@@ -65,7 +65,7 @@ export function MistakesCard({entries}: {entries: Entry[]}): ReactElement {
               <View key={word} style={styles.word}>
                 <QuranText size={21}>{wordText(word)}</QuranText>
                 <AppText variant="caption" ink="muted" centred>
-                  {format.surah(getWord(word).surah)}
+                  {format.ayah(ayahOfWord(word))}
                 </AppText>
               </View>
             ))}

@@ -2,17 +2,14 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
+import {useHasUnsaved} from '../../hooks/useTroubles';
 import {Banner} from '../common';
 
 /** Reports a save that is failing. Draws nothing while all is well. */
 export function UnsavedBanner(): ReactElement | null {
   const {t} = useTranslation(['record', 'common']);
   const {documents} = useServices();
-  const failing = useStore(
-    documents.store,
-    health => health.unsaved.length > 0,
-  );
-  return failing ? (
+  return useHasUnsaved() ? (
     <Banner
       icon="content-save-alert-outline"
       title={t('storage.unsaved')}

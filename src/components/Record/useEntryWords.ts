@@ -1,17 +1,28 @@
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../i18n';
-import type {Entry} from '../../model/records/entry';
+import {useFormat, type Formats} from '../../i18n';
+import {ayahId} from '../../model/quran';
+import type {Entry, PrayerEntry} from '../../model/records/entry';
+import {ayahAt} from '../../model/records/khatma';
+
+function nameOf({passage, until}: PrayerEntry, format: Formats): string {
+  if (!passage) {
+    return format.surah(1);
+  }
+  return until
+    ? format.span(ayahId(passage.surah, passage.fromAyah), ayahAt(until))
+    : format.passage(passage);
+}
 
 /** What a session is called, and how it went. */
 export function useEntryWords(entry: Entry): {name: string; outcome: string} {
   const {t} = useTranslation(['record', 'prayer']);
   const format = useFormat();
   if (entry.kind === 'prayer') {
-    const {passage, rakahs} = entry;
+    const {rakahs} = entry;
     return rakahs === 0
       ? {name: t('prayer:summary.empty'), outcome: ''}
       : {
-          name: passage ? format.passage(passage) : format.surah(1),
+          name: nameOf(entry, format),
           outcome: t('prayer:rakahs', {count: rakahs}),
         };
   }

@@ -3,21 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
+import {useIsDeaf} from '../../hooks/useTroubles';
 import type {Retry} from '../../services/recitation';
 import {radii, spacing, themedStyles} from '../../theme';
-import {AppText, Button} from '../common';
+import {AppText, Button, SideButton} from '../common';
 import {LevelBars, ListeningBanner} from '../Listening';
-import {SideButton} from './SideButton';
 
 /** Takes the place of the buttons while the microphone is open. */
 export function RetryPanel({attempt}: {attempt: Retry}): ReactElement {
   const {t} = useTranslation(['recite', 'prayer', 'common']);
   const styles = useStyles();
   const {store} = useServices().listening;
-  const troubled = useStore(store, state => state.problem !== null);
+  const deaf = useIsDeaf();
   const hears = useStore(store, state => state.phase === 'listening');
   const cancel = {label: t('common:cancel'), onPress: attempt.cancel};
-  if (troubled) {
+  if (deaf) {
     return (
       <>
         <ListeningBanner />

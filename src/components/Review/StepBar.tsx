@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
-import {Button, useIsShort} from '../common';
-import {SideButton} from './SideButton';
+import {Button, SideButton, useIsNarrow, useIsShort} from '../common';
 
 /** Where a word stands among those under review. */
 export interface Step {
@@ -26,6 +25,7 @@ export function StepBar({
   const {t} = useTranslation(['recite', 'common']);
   const navigation = useNavigation();
   const main = {compact: useIsShort(), style: styles.main};
+  const narrow = useIsNarrow();
   const isLast = index === count - 1;
   const onward = {
     label: t(isLast ? 'common:done' : 'review.next'),
@@ -45,7 +45,7 @@ export function StepBar({
         <>
           <Button
             {...main}
-            icon="microphone"
+            icon={narrow ? undefined : 'microphone'}
             label={t('retry.start')}
             onPress={onSayAgain}
           />
@@ -60,5 +60,5 @@ export function StepBar({
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', gap: spacing.sm},
-  main: {flex: 1, paddingHorizontal: spacing.sm},
+  main: {flex: 1, paddingHorizontal: spacing.xs},
 });

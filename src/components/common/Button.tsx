@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator} from 'react-native';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -18,7 +17,6 @@ export interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: keyof typeof INKS;
   /** For bars, cards and dialogs. */
   compact?: boolean;
-  busy?: boolean;
 }
 
 export function Button({
@@ -26,8 +24,6 @@ export function Button({
   icon,
   kind = 'primary',
   compact,
-  busy,
-  disabled,
   style,
   ...tappable
 }: ButtonProps): ReactElement {
@@ -36,14 +32,9 @@ export function Button({
   return (
     <Tappable
       {...tappable}
-      aria-busy={busy}
-      disabled={disabled || busy}
+
       style={[styles.button, compact && styles.compact, styles[kind], style]}>
-      {busy ? (
-        <ActivityIndicator aria-hidden color={color} />
-      ) : (
-        icon && <Icon name={icon} size={22} color={color} />
-      )}
+      {icon && <Icon name={icon} size={22} color={color} />}
       <AppText variant="strong" centred style={[styles.label, {color}]}>
         {label}
       </AppText>

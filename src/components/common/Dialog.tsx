@@ -5,13 +5,13 @@ import {spacing} from '../../theme';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
 import {Overlay} from './Overlay';
+import {useIsShort} from './room';
 
 interface DialogProps {
   title: string;
   message?: string;
   /** The button beside Cancel. */
   action: ButtonProps;
-  cancelLabel?: string;
   onClose(): void;
   children?: ReactNode;
 }
@@ -31,15 +31,15 @@ export function DialogContent({
   title,
   message,
   action,
-  cancelLabel,
   onClose,
   children,
 }: DialogProps): ReactElement {
   const {t} = useTranslation();
+  const short = useIsShort();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}>
+      contentContainerStyle={[styles.content, short && styles.slim]}>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
@@ -49,7 +49,7 @@ export function DialogContent({
         <Button
           compact
           kind="secondary"
-          label={cancelLabel ?? t('cancel')}
+          label={t('cancel')}
           onPress={onClose}
           style={styles.button}
         />
@@ -61,6 +61,7 @@ export function DialogContent({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.md, padding: spacing.xl},
+  slim: {gap: 6, paddingVertical: spacing.md},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

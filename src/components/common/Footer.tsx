@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {spacing, themedStyles} from '../../theme';
 import {Column} from './Column';
-import {useIsShort} from './useIsShort';
+import {useIsShort} from './room';
 
 /** A screen's main actions, ruled off from what scrolls above them. */
 export function Footer({style, children}: ViewProps): ReactElement {

@@ -4,8 +4,8 @@ import {spacing, TOUCH_TARGET, type Sky} from '../../theme';
 import {AppText} from './AppText';
 import {Column} from './Column';
 import {BackButton, SettingsButton} from './NavigationButtons';
+import {useHasLargeText, useIsShort} from './room';
 import {Skyline} from './Skyline';
-import {useIsShort} from './useIsShort';
 
 /** How far the lead card reaches up into the picture. */
 const OVERLAP = 40;
@@ -27,6 +27,8 @@ export function Hero({
   lead,
 }: HeroProps & {sky: Sky}): ReactElement {
   const short = useIsShort();
+  // A large title needs the whole width, so it goes under the button.
+  const stacked = useHasLargeText() && !short;
   const {width} = useWindowDimensions();
   const mosqueWidth = short ? 100 : Math.min(168, width * 0.42);
   // Upright, the mosque stands below the Settings button. On its side, beside it.
@@ -48,13 +50,22 @@ export function Hero({
           clearance={clearance}
         />
         <Column style={short ? styles.slim : styles.tall}>
-          <View style={styles.bar}>
+          <View
+            style={[
+              styles.bar,
+              stacked && (back ? styles.underBack : styles.underSettings),
+            ]}>
             {back && <BackButton {...onSky} />}
-            <View style={[styles.words, short && {marginEnd: mosqueWidth}]}>
+            <View
+              style={[
+                styles.words,
+                short && {marginEnd: mosqueWidth},
+                stacked && styles.wholeLine,
+              ]}>
               <AppText
                 role="heading"
                 variant={short || back ? 'title' : 'display'}
-                maxFontSizeMultiplier={1.4}
+
                 style={[styles.text, {color: sky.text}]}>
                 {title}
               </AppText>
@@ -82,6 +93,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  underBack: {flexWrap: 'wrap'},
+  underSettings: {flexWrap: 'wrap-reverse', justifyContent: 'flex-end'},
+  wholeLine: {flexBasis: '100%'},
   words: {
     flex: 1,
     flexDirection: 'row',

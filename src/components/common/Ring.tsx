@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
+import {useLanguage} from '../../i18n';
 import {useTheme, type TextVariant} from '../../theme';
 import {AppText} from './AppText';
 
@@ -11,25 +12,27 @@ interface RingProps {
   figure: string;
   /** What is measured, for a screen reader. */
   label: string;
-  size?: number;
+  /** At the usual size of text. It grows as far as a larger figure needs. */
+  size: number;
 }
 
-function variantFor(size: number): TextVariant {
-  if (size >= 92) {
-    return size >= 120 ? 'figure' : 'heading';
+/** Arabic digits are drawn much smaller than Latin ones of the same size. */
+function variantFor(size: number, inArabic: boolean): TextVariant {
+  if (size >= 120) {
+    return 'figure';
   }
-  return size >= 72 ? 'strong' : 'caption';
+  if (size >= 72) {
+    return inArabic ? 'heading' : 'strong';
+  }
+  return inArabic ? 'label' : 'caption';
 }
 
-export function Ring({
-  progress,
-  figure,
-  label,
-  size = 80,
-}: RingProps): ReactElement {
+export function Ring({progress, figure, label, size}: RingProps): ReactElement {
   const {colors} = useTheme();
+  const inArabic = useLanguage() === 'ar';
   const share = Math.min(1, Math.max(0, progress));
-  const centre = size / 2;
+  const side = size * Math.max(1, 0.85 * useWindowDimensions().fontScale);
+  const centre = side / 2;
   const strokeWidth = size / 10;
   const r = centre - strokeWidth / 2;
   const length = 2 * Math.PI * r;
@@ -50,8 +53,8 @@ export function Ring({
       aria-valuemax={100}
       aria-valuenow={Math.round(share * 100)}
       aria-valuetext={figure}
-      style={[styles.ring, {width: size, height: size}]}>
-      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+      style={[styles.ring, {width: side, height: side}]}>
+      <Svg width={side} height={side} style={StyleSheet.absoluteFill}>
         <Circle {...circle} strokeOpacity={0.18} />
         {share > 0 && (
           <Circle
@@ -62,10 +65,7 @@ export function Ring({
           />
         )}
       </Svg>
-      <AppText
-        variant={variantFor(size)}
-        ink="deep"
-        maxFontSizeMultiplier={1.2}>
+      <AppText variant={variantFor(size, inArabic)} ink="deep">
         {figure}
       </AppText>
     </View>

@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
-  useWindowDimensions,
   View,
   type AccessibilityProps,
   type StyleProp,
@@ -10,6 +9,8 @@ import {radii, spacing, themedStyles, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Disc} from './Disc';
 import {Icon, type IconName} from './Icon';
+import {NumberStar} from './NumberStar';
+import {useHasLargeText, useIsNarrow} from './room';
 import {Tappable} from './Tappable';
 
 export interface RowProps extends AccessibilityProps {
@@ -17,8 +18,8 @@ export interface RowProps extends AccessibilityProps {
   /** Text, which may hold an `AppText` in another ink. */
   detail?: ReactNode;
   icon?: IconName;
-  /** A short number, in place of the icon. */
-  badge?: string;
+  /** Stands in place of the icon. */
+  number?: number;
   tone?: Tone;
   /** Stands at the end, in place of the chevron. */
   trailing?: ReactNode;
@@ -31,7 +32,7 @@ export function Row({
   title,
   detail,
   icon,
-  badge,
+  number,
   tone,
   trailing,
   onPress,
@@ -40,12 +41,12 @@ export function Row({
   ...accessibility
 }: RowProps): ReactElement {
   const styles = useStyles();
-  const roomForIcon = useWindowDimensions().fontScale < 1.5;
+  const narrow = useIsNarrow();
+  const crowded = useHasLargeText() || (narrow && Boolean(trailing));
   const content = (
     <>
-      {(icon && roomForIcon) || badge ? (
-        <Disc icon={icon} text={badge} tone={tone} />
-      ) : null}
+      {number !== undefined && <NumberStar value={number} />}
+      {icon && !crowded && <Disc icon={icon} tone={tone} />}
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {detail ? (

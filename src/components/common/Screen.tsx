@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useTheme} from '../../theme';
@@ -46,6 +46,8 @@ export function ScrollScreen({
   ...bar
 }: ScrollScreenProps): ReactElement {
   const bottom = useBottomInset();
+  const {colors} = useTheme();
+  const [scrolled, setScrolled] = useState(false);
   const underHomeBar = footer ? 0 : bottom;
   return (
     <Screen>
@@ -55,7 +57,17 @@ export function ScrollScreen({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        style={{marginBottom: -underHomeBar}}
+        scrollEventThrottle={100}
+        onScroll={({nativeEvent}) =>
+          setScrolled(nativeEvent.contentOffset.y > 0)
+        }
+        style={[
+          styles.window,
+          {
+            marginBottom: -underHomeBar,
+            borderColor: scrolled ? colors.line : colors.ground,
+          },
+        ]}
         contentContainerStyle={[
           styles.scrolled,
           {paddingBottom: underHomeBar},
@@ -70,6 +82,7 @@ export function ScrollScreen({
 const styles = StyleSheet.create({
   screen: {flex: 1},
   bar: {paddingHorizontal: 0},
+  window: {borderTopWidth: 1},
   scrolled: {flexGrow: 1},
   content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg},
 });

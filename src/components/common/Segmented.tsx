@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {Language} from '../../i18n';
 import {radii, spacing, themedStyles} from '../../theme';
 import {AppText} from './AppText';
+import {useIsNarrow} from './room';
 import {Tappable} from './Tappable';
 
 interface SegmentedProps<T> {
@@ -22,7 +23,7 @@ export function Segmented<T extends string>({
 }: SegmentedProps<T>): ReactElement {
   const styles = useStyles();
   // Nearly equal shares, with some room left over for a long label.
-  const minWidth = `${90 / options.length}%` as const;
+  const minWidth = `${(useIsNarrow() ? 60 : 90) / options.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {

@@ -17,9 +17,12 @@ const FAR_DUNE = 'M0 14C50 0 95 2 150 16s95 10 140-2c40-11 75-12 110-4v38H0z';
 const NEAR_DUNE = 'M0 34c45-8 90-6 140 2s90 5 130-1c45-6 90-6 130 1v12H0z';
 const DUNES_HEIGHT = 48;
 
-/** Steps of two unrelated fractions scatter the stars evenly, and alike on every launch. */
-const STARS = Array.from({length: 34}, (_, n) => ({
-  cx: `${((n * 0.7549 + 0.04 * Math.sin(n * n) + 1) % 1) * 100}%`,
+/**
+ * Steps of two unrelated fractions scatter the stars evenly, and alike on every launch.
+ * They keep to the mosque's side: among Arabic letters, one would read as a dot or a zero.
+ */
+const STARS = Array.from({length: 20}, (_, n) => ({
+  cx: `${((n * 0.7549 + 0.04 * Math.sin(n * n) + 1) % 1) * 38 + 62}%`,
   cy: `${((n * 0.5698) % 1) * 72 + 3}%`,
   r: 0.6 + (n % 3) * 0.25,
   opacity: 0.2 + (n % 5) * 0.1,
@@ -52,7 +55,10 @@ export const Skyline = memo(function Drawing({
         {paddingBottom: ground, backgroundColor: sky.nearDune},
       ]}>
       <View style={styles.sky}>
-        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Svg
+          width="100%"
+          height="100%"
+          style={[StyleSheet.absoluteFill, mirrored && styles.mirrored]}>
           <Defs>
             <LinearGradient id={gradient} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={sky.top} />

@@ -64,7 +64,7 @@ function SurahList({value, onChange}: Choice): ReactElement {
               number === value && !searching ? scrollToChosen : undefined
             }>
             <Row
-              badge={format.number(number)}
+              number={number}
               title={format.surah(number)}
               detail={t('ayahs', {count: ayahCount})}
               trailing={

@@ -16,7 +16,7 @@ function Track({on}: {on: boolean}): ReactElement {
   const {colors} = useTheme();
   return (
     <View style={[styles.track, on && styles.trackOn]}>
-      <View style={styles.thumb}>
+      <View style={[styles.thumb, on && styles.thumbOn]}>
         {on && <Icon name="check" size={16} color={colors.primary} />}
       </View>
     </View>
@@ -66,18 +66,28 @@ const useStyles = themedStyles(({colors}) => ({
   target: {justifyContent: 'center'},
   track: {
     width: 50,
-    padding: 3,
+    height: 30,
+    justifyContent: 'center',
     alignItems: 'flex-start',
+    paddingHorizontal: 5,
+    borderWidth: 2,
+    borderColor: colors.outline,
     borderRadius: radii.pill,
-    backgroundColor: colors.outline,
+    backgroundColor: colors.surface,
   },
-  trackOn: {alignItems: 'flex-end', backgroundColor: colors.primary},
+  trackOn: {
+    alignItems: 'flex-end',
+    paddingHorizontal: 1,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
   thumb: {
-    width: 24,
-    height: 24,
+    width: 16,
+    height: 16,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.onPrimary,
+    backgroundColor: colors.outline,
   },
+  thumbOn: {width: 24, height: 24, backgroundColor: colors.onPrimary},
 }));

@@ -18,7 +18,7 @@ export default {
     list: 'القائمة',
     surahs: 'السور',
     juzs: 'الأجزاء',
-    shortPage: 'ص {{page}}',
+    shortPage: 'ص\u00a0{{page}}',
     meccan: 'مكية',
     medinan: 'مدنية',
     noMatchHelp:

@@ -21,7 +21,6 @@ export default {
   noMatch: 'No match',
   disclaimer:
     'Results are AI estimates and can be wrong, especially with echo or distance. They are a study aid and never replace a qualified teacher.',
-  surah: 'Surah',
   page: 'Page {{page}}',
   juz: 'Juz {{juz}}',
   today: 'Today',
@@ -40,6 +39,8 @@ export default {
     megabytes: '{{value}} MB',
     ayah: '{{surah}} {{ayah}}',
     passage: '{{surah}} {{fromAyah}}–{{toAyah}}',
+    cited_one: '{{surah}} {{from}}',
+    cited_other: '{{surah}} {{from}}–{{to}}',
     place: 'Juz {{juz}} · page {{page}}',
     hoursAndMinutes: '{{hours}} {{minutes}}',
   },

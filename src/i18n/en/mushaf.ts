@@ -14,7 +14,7 @@ export default {
     list: 'List',
     surahs: 'Surahs',
     juzs: 'Juz',
-    shortPage: 'p. {{page}}',
+    shortPage: 'p.\u00a0{{page}}',
     meccan: 'Meccan',
     medinan: 'Medinan',
     noMatchHelp:

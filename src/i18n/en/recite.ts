@@ -10,6 +10,8 @@ export default {
     to: 'To ayah',
     page: 'page {{page}}',
     pages: 'pages {{first}}–{{last}}',
+    openPage: 'Mushaf page {{page}}',
+    nextPortion: 'Next passage',
     start: 'Start reciting',
     strictness: 'Strictness',
     strictnessHelp: {

@@ -1,8 +1,13 @@
 export default {
-  subtitle: 'Your prayers and recitations,\nkept on this phone.',
+  subtitle: 'Prayers and recitations,\nkept on this phone.',
   empty: 'Nothing yet: follow a prayer or recite.',
   none: {prayer: 'No prayers yet.', recitation: 'No recitations yet.'},
-  begin: {prayer: 'Follow a prayer', recitation: 'Recite from memory'},
+  begin: {
+    prayer: 'Follow a prayer',
+    prayerHelp: 'Its summary is kept here, rak’ah by rak’ah.',
+    recitation: 'Recite from memory',
+    recitationHelp: 'Its certificate and mistakes are kept here.',
+  },
   failed: 'Your record can’t be read right now',
   failedHelp: 'Nothing has been removed.',
   filter: {
@@ -35,7 +40,7 @@ export default {
   },
   unopenable: 'This session can’t be opened',
   unopenableHelp:
-    'It is damaged, or comes from a newer version of Masma. It has been kept, and your other sessions aren’t affected.',
+    'It was deleted, is damaged, or comes from a newer version of Masma. Your other sessions aren’t affected.',
   storage: {
     unsaved: 'Not saved yet',
     unsavedHelp:

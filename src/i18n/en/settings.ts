@@ -24,5 +24,46 @@ export default {
     title: 'English translation',
     detail: 'Tap an ayah in the mushaf to read its meaning.',
   },
+  audio: {
+    section: 'Storage',
+    title: 'Delete recitation audio',
+    detail: 'Frees {{size}}. Certificates stay.',
+    confirmTitle: 'Delete the audio of your recitations?',
+    confirmMessage:
+      'It leaves this phone for good. Certificates and mistakes stay, and so does audio that is waiting to be checked.',
+    deleted: 'The audio is deleted, and {{size}} is free again.',
+    failed: 'Some audio couldn’t be deleted. Try again.',
+  },
+  help: {
+    title: 'Help',
+    detail: 'What the signs and colours mean',
+    following: 'Following a prayer',
+    statusesTitle: 'The sign over the page',
+    statuses: {
+      searching:
+        'His place isn’t known yet, or the sound was lost. The page stays as it was.',
+      following:
+        'Words turn green as he says them. If he falls silent, the next four are shown large.',
+      paused: 'A takbir was heard. The next ayah is marked.',
+      offTrack:
+        'He skipped or went elsewhere. The ayah that was due is red until he returns.',
+    },
+    coloursTitle: 'The colours when you recite',
+    colours: {
+      green: {title: 'Green', detail: 'Correct.'},
+      red: {
+        title: 'Red, with a solid line',
+        detail: 'Wrong, left out or skipped.',
+      },
+      amber: {
+        title: 'Amber, with a dashed line',
+        detail: 'Said after a hint, which comes after 4 seconds of silence.',
+      },
+      grey: {
+        title: 'Grey, with a dotted line',
+        detail: 'Heard too poorly to judge, and left out of the score.',
+      },
+    },
+  },
   aboutDetail: 'Privacy, licence and credits',
 };

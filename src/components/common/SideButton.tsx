@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {radii, themedStyles} from '../../theme';
-import {IconButton, type IconButtonProps} from '../common';
+import {IconButton, type IconButtonProps} from './IconButton';
 
 /** A lesser action that stands beside a screen's main button, as tall as it. */
 export function SideButton(button: IconButtonProps): ReactElement {

@@ -1,6 +1,6 @@
 import {expect, test} from './support';
 
-test('a surah is found by name or by scrolling, and an ayah is typed in any digits', async ({
+test('a surah is found by name or by scrolling, an ayah is typed in any digits, and a juz sets both', async ({
   app,
   page,
 }) => {
@@ -25,7 +25,7 @@ test('a surah is found by name or by scrolling, and an ayah is typed in any digi
   await page.mouse.click(4, 400);
   await expect(page.getByRole('searchbox')).toBeHidden();
 
-  const ayah = dialog.getByRole('textbox');
+  const ayah = dialog.getByRole('textbox', {name: 'Ayah'});
   for (const wrong of ['84', '', '2.5']) {
     await ayah.fill(wrong);
     await expect(dialog.getByRole('alert')).toHaveText(
@@ -33,7 +33,13 @@ test('a surah is found by name or by scrolling, and an ayah is typed in any digi
     );
   }
   await ayah.fill(' ٢٥');
-  await app.press(/one more/);
+  await app.press('Ayah: one more');
   await expect(ayah).toHaveValue('26');
   await expect(dialog.getByRole('alert')).toBeHidden();
+
+  await dialog.getByRole('textbox', {name: 'Juz'}).fill('31');
+  await expect(dialog.getByRole('button', {name: 'Save'})).toBeDisabled();
+  await dialog.getByRole('textbox', {name: 'Juz'}).fill('6');
+  await app.press('Save');
+  await expect(page.getByText('An-Nisa 148')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import type {Locator} from '@playwright/test';
 import {Script, wordsIn} from '../standins/script';
 import {shownPage, wordOn} from './mushafPage';
 import {holdToStop, startListening, status} from './prayerScreens';
@@ -19,7 +20,45 @@ test('in landscape the current line stays in view through 2:282', async ({
   }
 });
 
-test('a brush of the sleeve doesn’t stop it, nor does an alarm, and the screen is awake only meanwhile', async ({
+test('the prompt is twice the page’s size however the phone lies, and covers neither Stop nor the word that is due', async ({
+  app,
+  page,
+}) => {
+  const due = wordsIn('33:35')[1];
+  const prompt = page.getByTestId('prompt');
+  const sizeOf = (text: Locator) =>
+    text.evaluate(node => parseFloat(getComputedStyle(node).fontSize));
+  await app.open();
+  await startListening(app);
+  await app.say(
+    new Script()
+      .recite('33:34')
+      .words(due - 1, due)
+      .pause(4),
+  );
+  for (let turns = 0; turns < 2; turns++) {
+    await expect(async () => {
+      const word = wordOn(page, due + 1);
+      const ink = await prompt.evaluate(node => {
+        const range = new Range();
+        range.selectNodeContents(node);
+        return range.getBoundingClientRect();
+      });
+      const stop = await page.getByLabel('Hold to stop').boundingBox();
+      const {y, height} = (await word.boundingBox())!;
+      expect(await sizeOf(prompt)).toBeGreaterThanOrEqual(
+        2 * (await sizeOf(word)),
+      );
+      expect(ink.width).toBeGreaterThan(0.7 * page.viewportSize()!.width);
+      expect(ink.left).toBeGreaterThan(0);
+      expect(ink.right).toBeLessThan(stop!.x);
+      expect(y + height).toBeLessThan(ink.top);
+    }).toPass({timeout: 15_000});
+    await app.rotate();
+  }
+});
+
+test('a brush of the sleeve doesn’t stop it, nor does a notification or an alarm, and the screen is awake only meanwhile', async ({
   app,
   page,
 }) => {
@@ -30,6 +69,7 @@ test('a brush of the sleeve doesn’t stop it, nor does an alarm, and the screen
   await app.say(new Script().recite('55:14'));
   await app.press('Hold to stop');
 
+  await page.evaluate(() => window.rehearsal.phone.tapNotification('any'));
   await app.set({microphone: 'busy'});
   await expect(page.getByText('The microphone is in use')).toBeVisible();
   expect(await app.system()).toMatchObject({awake: true});

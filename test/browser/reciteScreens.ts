@@ -32,7 +32,13 @@ export async function engineIsReady(app: Masma) {
     .toBe(true);
 }
 
-const LETTERS = {green: 'G', red: 'R', amber: 'A', grey: '?', hidden: '.'};
+const LETTERS: Record<string, string> = {
+  green: 'G',
+  red: 'R',
+  amber: 'A',
+  grey: '?',
+  hidden: '.',
+};
 
 /** A passage on the screen in front, a letter a word: "GGRA?..". */
 export function expectWords(page: Page, passage: string) {

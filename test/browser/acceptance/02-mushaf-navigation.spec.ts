@@ -1,7 +1,7 @@
 import {indexButton, shownPage} from '../mushafPage';
 import {expect, test} from '../support';
 
-test('searching "604" opens the last page, and "605" has no match', async ({
+test('2. Searching "604" opens the last page, and "605" has no match', async ({
   app,
   page,
 }) => {

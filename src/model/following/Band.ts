@@ -1,7 +1,7 @@
 import {BLANK, usualReading} from '../pronunciation';
 import {UNHEARD} from './SoundPicker';
 
-const WIDTH = 9;
+const WIDTH = 7;
 const BEHIND = 3;
 const NEVER = -Infinity;
 /** The band slides along its cells, so there are empty ones past its end. */

@@ -1,8 +1,8 @@
 import type {WordId} from '../quran';
 import type {History} from './History';
+import {lookAlikesOf} from './lookAlikes';
 import {areThreeWords, pastBasmala, wordsFrom} from './places';
 import {Seeder} from './Seeder';
-import {lookAlikesOf} from './soundIndex';
 import {Trail} from './Trail';
 
 export interface Jump {
@@ -21,16 +21,16 @@ const TWINS = 20;
 /** How far the best place must lead the second: about one clear consonant. */
 const LEAD = 4;
 /** A place that fits poorly must win by more: a better one may not have been proposed yet. */
-const DOUBT = {perMisfit: 0.7, most: 9};
+const DOUBT = {perMisfit: 0.7, most: 7};
 /**
  * Sounds that may be looked back over, so that no step holds up the screen. Seeds
  * earn theirs frame by frame, since one block of audio may bring several sounds.
  */
-const WORK = {most: 800, perFrame: 250};
+const WORK = {onSeeds: 560, perFrame: 160, onTwins: 800};
 const KEPT = 40;
 const LEAST_GAIN = 8;
 /** A trail still fits while it is this close to its best gain, and is dropped this far under it. */
-const FALL = {fitting: 1, lost: 16};
+const FALL = {fitting: 5, lost: 16};
 const SAME_PLACE = 5;
 
 /** Searches the whole Quran for the latest sounds. */
@@ -40,7 +40,7 @@ export class Locator {
   private readonly seeder = new Seeder();
   private readonly history: History;
   private readonly costOf: (trail: Trail) => number;
-  private spare = {work: WORK.most, frame: 0};
+  private spare = {work: WORK.onSeeds, frame: 0};
 
   constructor(history: History, costOf: (trail: Trail) => number) {
     this.history = history;
@@ -60,7 +60,7 @@ export class Locator {
     const earned = (sound.frame - this.spare.frame) * WORK.perFrame;
     const work = this.consider(
       this.seeder.hear(sound, searching ? SEEDS : 0),
-      Math.min(WORK.most, this.spare.work + earned),
+      Math.min(WORK.onSeeds, this.spare.work + earned),
     );
     this.spare = {work, frame: sound.frame};
     if (!this.isBestConvincing()) {
@@ -68,7 +68,7 @@ export class Locator {
     }
     // Misheard sounds may have hidden its twins from the index, so the text is asked too.
     const {firstWord, place} = this.candidates[0].trail;
-    this.consider(lookAlikesOf(firstWord, place, TWINS), WORK.most);
+    this.consider(lookAlikesOf(firstWord, place, TWINS), WORK.onTwins);
     return this.isBestConvincing() ? this.candidates[0] : null;
   }
 

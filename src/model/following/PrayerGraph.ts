@@ -1,10 +1,10 @@
 import {PHRASE_NAMES, type PhraseName, type Sound} from '../pronunciation';
-import {AYAH_COUNT, ayahOfWord, getAyah, type WordId} from '../quran';
+import {AYAH_COUNT, ayahOfWord, firstWordOfAyah, type WordId} from '../quran';
 import type {Arc, Graph} from './Beam';
 import {
   FATIHA,
   ayahAround,
-  isWithin,
+  furthestAfter,
   lastWordOf,
   pastBasmala,
   surahAround,
@@ -32,7 +32,7 @@ const COST = {
   nearby: 4,
   perWordAway: 0.25,
   /** To the opening of an ayah, from two before his to four after it. */
-  ayahs: [6, 6, 3.5, 4, 8, 8.5, 9],
+  ayahs: [6, 6, 3.5, 4, 8, 10, 11],
 };
 /** A phrase is said on the move, away from the microphone, so its first sounds may be lost. */
 const SOFT_START = 3;
@@ -127,9 +127,10 @@ export class PrayerGraph implements Graph {
 }
 
 function ahead(word: WordId): Arc[] {
+  const last = furthestAfter(word);
   return COST.wordsAhead
     .map((cost, i) => ({to: word + 1 + i, cost}))
-    .filter(({to}) => isWithin(to, word, 0, Infinity));
+    .filter(({to}) => to <= last);
 }
 
 function around(place: WordId): Arc[] {
@@ -141,7 +142,7 @@ function around(place: WordId): Arc[] {
   COST.ayahs.forEach((cost, i) => {
     const ayah = ayahOfWord(place) - 2 + i;
     if (ayah >= 0 && ayah < AYAH_COUNT) {
-      arcs.push({to: getAyah(ayah).firstWord, cost});
+      arcs.push({to: firstWordOfAyah(ayah), cost});
     }
   });
   const {first, last} = surahAround(place);

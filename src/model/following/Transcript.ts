@@ -23,14 +23,19 @@ const MOST_FILLED = 5;
 /** A word is changed when, heard this clearly, it falls this far under a perfect fit. */
 const CHANGED = {clearShare: 0.7, misfit: 12, context: 12};
 const HUSH = {long: framesIn(2.5), piece: framesIn(0.8)};
-const USUAL_SECONDS_PER_SOUND = 0.13;
+/** In seconds a sound; each word moves the mean by `weight`. */
+const PACE = {usual: 0.13, slowest: 0.39, weight: 0.1};
+/** Unheard words need this share of their time, or of their sounds, to have been said. */
+const ROOM = {time: 1 / 2, sounds: 1 / 3};
+/** Two readings of the same sounds fit as well while their gains are this close. */
+const AS_WELL = 2;
 
 /** The words and phrases that the tracker has settled on. */
 export class Transcript {
   /** The last word that he recited; null before the first, and after a takbir. */
   place: WordId | null = null;
   /** His pace, as a running mean. */
-  secondsPerSound = USUAL_SECONDS_PER_SOUND;
+  secondsPerSound = PACE.usual;
   /** Words since the place was last found afresh. */
   runLength = 0;
   private readonly visits: Visit[] = [];
@@ -183,8 +188,8 @@ export class Transcript {
         history.at(last.to - 1).frame - history.at(last.from).frame;
       const pace =
         (frames * FRAME_SECONDS) / soundsBetween(last.node, visit.node);
-      const bounded = Math.min(pace, 3 * USUAL_SECONDS_PER_SOUND);
-      this.secondsPerSound += 0.1 * (bounded - this.secondsPerSound);
+      const bounded = Math.min(pace, PACE.slowest);
+      this.secondsPerSound += PACE.weight * (bounded - this.secondsPerSound);
     }
   }
 
@@ -197,8 +202,8 @@ export class Transcript {
     }
     const expected = soundsBetween(last.node + 1, visit.node);
     const hadTime =
-      this.gapBefore(visit) > 0.5 * expected * this.secondsPerSound;
-    const hadSounds = visit.from - last.to > expected / 3;
+      this.gapBefore(visit) > ROOM.time * expected * this.secondsPerSound;
+    const hadSounds = visit.from - last.to > ROOM.sounds * expected;
     const isHidden =
       ayahOfWord(visit.node) > ayahOfWord(last.node) + 1
         ? hadTime && hadSounds && !this.isClear(last.to, visit.from)
@@ -239,5 +244,5 @@ function fitsAsWell(held: readonly Visit[], run: readonly Visit[]): boolean {
   const rival = run.filter(
     visit => middleOf(visit) > from && middleOf(visit) < to,
   );
-  return gainOf(held) >= gainOf(rival) - 2;
+  return gainOf(held) >= gainOf(rival) - AS_WELL;
 }

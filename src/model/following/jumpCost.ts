@@ -10,7 +10,7 @@ const JUMP = {
   whileSearching: 12,
   justFound: 20,
   nearby: 15,
-  away: 28,
+  away: 24,
   ayahOpening: -3,
   surahAfterBasmala: -5,
   perSoundOfTalk: 1.2,

@@ -1,8 +1,10 @@
 import {spokenWordCount} from '../pronunciation';
 import {
+  AYAH_COUNT,
   SURAH_COUNT,
   WORD_COUNT,
   ayahOfWord,
+  firstWordOfAyah,
   getAyah,
   getSurah,
   partOf,
@@ -19,9 +21,8 @@ export function lastWordOf(ayah: Ayah): WordId {
 }
 
 const SURAH_STARTS = [
-  ...Array.from(
-    {length: SURAH_COUNT},
-    (_, i) => getAyah(getSurah(i + 1).firstAyah).firstWord,
+  ...Array.from({length: SURAH_COUNT}, (_, i) =>
+    firstWordOfAyah(getSurah(i + 1).firstAyah),
   ),
   WORD_COUNT,
 ];
@@ -54,6 +55,15 @@ export function areThreeWords(first: WordId, last: WordId): boolean {
   );
 }
 
+/** The furthest that he can get from a place, in its surah and past no whole ayah. */
+export function furthestAfter(place: WordId): WordId {
+  const {last} = surahAround(place);
+  const beyond = ayahOfWord(place) + 2;
+  return beyond < AYAH_COUNT
+    ? Math.min(last, firstWordOfAyah(beyond) - 1)
+    : last;
+}
+
 /** Whether the word lies that close to the place, in its surah and past no whole ayah. */
 export function isWithin(
   word: WordId,
@@ -61,10 +71,8 @@ export function isWithin(
   back: number,
   ahead: number,
 ): boolean {
-  const {first, last} = surahAround(place);
   return (
-    word >= Math.max(first, place - back) &&
-    word <= Math.min(last, place + ahead) &&
-    ayahOfWord(word) <= ayahOfWord(place) + 1
+    word >= Math.max(surahAround(place).first, place - back) &&
+    word <= Math.min(furthestAfter(place), place + ahead)
   );
 }

@@ -37,7 +37,8 @@ const LAG = 14;
 const MISFIT = {sounds: 12, gain: 12};
 const RECOGNISED_GAIN = 3.5;
 const LEAN = 1.5;
-const BREATH = framesIn(0.4);
+/** A breath is this long without a sure sound. */
+const BREATH = {frames: framesIn(0.4), certainty: 0.7};
 /** What a far place costs, in the range and outside it. It needs more sounds than one wrong word has. */
 const JUMP = {inside: 20, outside: 26, sounds: 22};
 
@@ -79,8 +80,9 @@ export class Aligner {
    */
   hear(heard: HeardSound, awaited: WordId): Step[] {
     const sound = leaningToText(heard);
-    this.graph.expect(awaited, sound.frame - this.lastFrame >= BREATH);
-    this.lastFrame = sound.certainty > 0.7 ? sound.frame : this.lastFrame;
+    this.graph.expect(awaited, sound.frame - this.lastFrame >= BREATH.frames);
+    this.lastFrame =
+      sound.certainty > BREATH.certainty ? sound.frame : this.lastFrame;
     this.path.hear(sound);
     const jump = this.betterPlace();
     const steps = this.settle(jump?.trail.from ?? this.history.count - LAG);

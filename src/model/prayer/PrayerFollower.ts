@@ -1,7 +1,7 @@
 import {framesIn, isVoiced, type Frame} from '../audio/frame';
 import {Tracker} from '../following/Tracker';
 import type {Said} from '../following/Transcript';
-import {getAyah, type AyahId, type WordId} from '../quran';
+import {firstWordOfAyah, type AyahId, type WordId} from '../quran';
 import type {PrayerEvent, PrayerView} from './events';
 import {Gaps} from './Gaps';
 import {hearWord} from './hearWord';
@@ -159,7 +159,7 @@ export class PrayerFollower {
     ];
     this.tracker.favour(
       stops.flatMap(ayah =>
-        ayah === null ? [] : getAyah(pastFatiha(ayah)).firstWord,
+        ayah === null ? [] : firstWordOfAyah(pastFatiha(ayah)),
       ),
     );
   }

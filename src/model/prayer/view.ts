@@ -2,6 +2,7 @@ import {FATIHA, wordsFrom} from '../following/places';
 import {
   WORD_COUNT,
   ayahOfWord,
+  firstWordOfAyah,
   getAyah,
   pageOfWord,
   type AyahId,
@@ -96,5 +97,5 @@ function dueIn(
   const awaited =
     lastStop(coursesOf(night)) ??
     (hasBegun && khatma !== null ? pastFatiha(khatma) : khatma);
-  return {awaited, next: awaited === null ? null : getAyah(awaited).firstWord};
+  return {awaited, next: awaited === null ? null : firstWordOfAyah(awaited)};
 }

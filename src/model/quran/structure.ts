@@ -70,6 +70,11 @@ export function ayahOfWord(id: WordId): AyahId {
   return partOf(ayahFirstWords, id);
 }
 
+export function firstWordOfAyah(id: AyahId): WordId {
+  check('Ayah', id, 0, AYAH_COUNT - 1);
+  return ayahFirstWords[id];
+}
+
 export function pageOfAyah(id: AyahId): number {
   check('Ayah', id, 0, AYAH_COUNT - 1);
   return partOf(pageFirstAyahs, id) + 1;

@@ -4,10 +4,14 @@ import type {TajweedNote} from './note';
 import type {Pace} from './Pace';
 import type {SpokenWord} from './SpokenWord';
 
-export const COMPULSORY_STOP = '\u06d8';
+const COMPULSORY_STOP = '\u06d8';
 const LEAST_VOWEL = 0.6;
 /** From the word's last sound to the next one's first. A quick breath may pass for a voice. */
 const LONGEST_JOIN = 2.5;
+
+export function hasCompulsoryStop(word: WordId): boolean {
+  return wordText(word).includes(COMPULSORY_STOP);
+}
 
 /** The short vowel that a stop takes off the word's end. */
 function droppedVowel(word: WordId): string | undefined {
@@ -29,16 +33,22 @@ function keepsVowel(spoken: SpokenWord): boolean {
   );
 }
 
+/** Whether the next word follows at once. The last vowel may have been dropped, as for a stop. */
+export function readsOn(spoken: SpokenWord, pace: Pace): boolean {
+  const {end, isJoined} = spoken.placed;
+  const last = spoken.isClear(end - 1) ? end - 1 : end - 2;
+  const counts = isJoined
+    ? pace.countsIn(spoken.framesBetween(last, end))
+    : null;
+  return counts !== null && counts < LONGEST_JOIN;
+}
+
 export function waqfNotes(spoken: SpokenWord, pace: Pace): TajweedNote[] {
-  const {word, end, stop, isJoined} = spoken.placed;
+  const {word, stop} = spoken.placed;
   if (stop !== null && keepsVowel(spoken)) {
     return [{rule: 'waqf', code: 'vowelKeptAtStop'}];
   }
-  if (isJoined && wordText(word).includes(COMPULSORY_STOP)) {
-    const counts = pace.countsIn(spoken.framesBetween(end - 1, end));
-    return counts !== null && counts < LONGEST_JOIN
-      ? [{rule: 'waqf', code: 'stopMissed'}]
-      : [];
-  }
-  return [];
+  return hasCompulsoryStop(word) && readsOn(spoken, pace)
+    ? [{rule: 'waqf', code: 'stopMissed'}]
+    : [];
 }

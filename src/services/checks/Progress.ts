@@ -1,6 +1,7 @@
 import type {Frame} from '../../model/audio/frame';
 import {SOUND_COUNT} from '../../model/pronunciation/sounds';
 import type {Files} from '../../ports/Files';
+import {removeAllBut} from '../removeAllBut';
 
 const FOLDER = 'checks';
 
@@ -49,11 +50,7 @@ export class Progress {
 
   static async removeAllBut(files: Files, ids: string[]): Promise<void> {
     const kept = [...ids.map(framesPath), ...ids.map(triesPath)];
-    for (const name of await files.list(FOLDER)) {
-      if (!kept.includes(`${FOLDER}/${name}`)) {
-        await files.remove(`${FOLDER}/${name}`);
-      }
-    }
+    await removeAllBut(files, FOLDER, kept);
   }
 
   get frameCount(): number {

@@ -58,7 +58,9 @@ export class Prayer {
         this.colours.set(event.word, 'green');
       } else if (event.type === 'wiped') {
         for (let word = event.from; word <= event.to; word++) {
-          this.colours.delete(word);
+          if (this.colours.get(word) === 'green') {
+            this.colours.delete(word);
+          }
         }
       } else {
         this.redden(event.ayah, event.type === 'red');

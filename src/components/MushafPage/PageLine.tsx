@@ -76,7 +76,7 @@ function Heading({
       )}
       <View style={pen.place}>
         <Ink
-          text={isTitle ? title : basmalaText()}
+          text={isTitle ? title : basmalaText(surah)}
           pen={pen}
           x={width / 2 / pen.scale}
           advance={HEADING_WIDTH}

@@ -130,7 +130,7 @@ export const SpokenPage = memo(function Passages({
     }
     const label =
       line.type === 'basmala'
-        ? spokenText(basmalaText())
+        ? spokenText(basmalaText(line.surah))
         : t('surah', {name: format.surah(line.surah)});
     return <Spoken key={index} label={label} place={place} />;
   });

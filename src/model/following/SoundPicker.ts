@@ -38,7 +38,7 @@ export class SoundPicker {
   hear({sounds}: Frame): HeardSound[] {
     this.frame++;
     const heard: HeardSound[] = [];
-    const top = sounds[BLANK] > QUIET ? BLANK : likeliestOf(sounds);
+    const top = sounds[BLANK] > QUIET ? BLANK : likeliestSound(sounds);
     if (top !== this.peak) {
       if (this.peak !== BLANK && !this.given) {
         heard.push(this.weigh());
@@ -95,7 +95,7 @@ export class SoundPicker {
   }
 }
 
-function likeliestOf(sounds: Float32Array): Sound {
+function likeliestSound(sounds: Float32Array): Sound {
   let top = 1;
   for (let sound = 2; sound < SOUND_COUNT; sound++) {
     if (sounds[sound] > sounds[top]) {

@@ -1,6 +1,6 @@
 /** Where the imam goes within one rak'ah, and which of his moves are slips. */
 import {ayahAround, lastWordOf} from '../following/places';
-import {ayahOfWord, type AyahId, type WordId} from '../quran';
+import {ayahOfWord, getAyah, type AyahId, type WordId} from '../quran';
 import type {Span} from './spans';
 import {continues, leftUnsaid} from './unsaid';
 
@@ -85,6 +85,15 @@ export function redAyahs({slips}: Course): AyahId[] {
   return slips.filter(slip => !slip.returned).map(({due}) => ayahOfWord(due));
 }
 
+/** Whether a slip only left out a few ayahs of its surah, rather than going elsewhere. */
+export function isSkip(at: AyahId, wentTo: AyahId): boolean {
+  return (
+    wentTo > at &&
+    wentTo - at <= LONGEST_SKIP &&
+    getAyah(at).surah === getAyah(wentTo).surah
+  );
+}
+
 function record(course: Course, recited: Recited): Step {
   const {word} = recited;
   const spans = [...course.spans];
@@ -116,18 +125,18 @@ function record(course: Course, recited: Recited): Step {
 
 function slipFrom(course: Course, due: WordId, recited: Recited): Step {
   const {word} = recited;
-  const [red, wentTo] = [ayahAround(due), ayahAround(word)];
-  const isSkip =
-    red.surah === wentTo.surah &&
-    word > due &&
-    wentTo.id - red.id <= LONGEST_SKIP;
+  const [red, wentTo] = [ayahOfWord(due), ayahOfWord(word)];
   const slips = [
     ...course.slips.filter(
-      slip => slip.returned || ayahOfWord(slip.due) !== red.id,
+      slip => slip.returned || ayahOfWord(slip.due) !== red,
     ),
-    {due, wentTo: wentTo.id, returned: false},
+    {due, wentTo, returned: false},
   ];
-  const detour = {first: word, last: word, held: isSkip ? null : []};
+  const detour = {
+    first: word,
+    last: word,
+    held: isSkip(red, wentTo) ? null : [],
+  };
   return stray({...course, slips, beforeReturn: null}, detour, recited);
 }
 

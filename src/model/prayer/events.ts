@@ -32,7 +32,7 @@ export type PrayerEvent =
   | {type: 'red'; ayah: AyahId}
   /** The ayah's red words lose their colour. */
   | {type: 'cleared'; ayah: AyahId}
-  /** These words lose their colour, since they are about to be recited afresh. */
+  /** These words lose their green: they were mistaken, or are about to be recited afresh. Red stays. */
   | {type: 'wiped'; from: WordId; to: WordId}
   /** The follower's `outcome()` has changed and is worth saving. */
   | {type: 'recorded'};

@@ -1,7 +1,9 @@
 import {z} from 'zod';
-import {getAyah, type AyahId} from '../quran';
+import {getAyah, isAyah, type AyahId} from '../quran';
 
-const ayahRef = z.object({surah: z.int(), ayah: z.int()});
+export const ayahRefSchema = z
+  .object({surah: z.int(), ayah: z.int()})
+  .refine(({surah, ayah}) => isAyah(surah, ayah));
 
 export const segmentSchema = z.object({
   surah: z.int(),
@@ -9,10 +11,10 @@ export const segmentSchema = z.object({
   toAyah: z.int(),
 });
 
-export const slipSchema = z.object({
+const slipSchema = z.object({
   /** The ayah that turned red. */
-  at: ayahRef,
-  wentTo: ayahRef,
+  at: ayahRefSchema,
+  wentTo: ayahRefSchema,
   returned: z.boolean(),
 });
 
@@ -31,7 +33,7 @@ export const rakahSchema = z.object({
   passedOver: z.array(segmentSchema),
 });
 
-export type AyahRef = z.infer<typeof ayahRef>;
+export type AyahRef = z.infer<typeof ayahRefSchema>;
 export type Segment = z.infer<typeof segmentSchema>;
 export type Slip = z.infer<typeof slipSchema>;
 export type Rakah = z.infer<typeof rakahSchema>;

@@ -117,7 +117,11 @@ export function juzOpening(juz: number): string {
     .join(' ');
 }
 
+/** The surahs before these end in a bare ba, which merges into the basmala's and gives it a shadda. */
+const AFTER_A_BARE_BA = [95, 97];
+
 /** The basmala that opens a surah, which is al-Fatihah's first ayah. */
-export function basmalaText(): string {
-  return ayahText(0);
+export function basmalaText(surah: number): string {
+  const text = ayahText(0);
+  return AFTER_A_BARE_BA.includes(surah) ? text.replace('ب', 'ب\u0651') : text;
 }

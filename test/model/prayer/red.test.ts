@@ -137,6 +137,13 @@ describe('red', () => {
     expect(follow(script).everRed).toEqual(['97:4']);
   });
 
+  it("keeps a red through the next rak'ah's run-up", () => {
+    const prayer = follow(
+      imam().rakah('67:1-2', '67:4-5').rakah('67:2', '67:4-5'),
+    );
+    expect(prayer.coloured('red')).toEqual(wordsIn('67:3'));
+  });
+
   it('marks an ayah skipped in al-Fatiha', () => {
     const prayer = follow(
       imam().takbirs(1).recite('1:2-4').recite('1:6-7').recite('112:1-4'),

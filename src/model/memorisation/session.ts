@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {isAyah} from '../quran';
+import {ayahRefSchema} from '../prayer/rakah';
 import {isPassage, rangeOf, type Passage} from './range';
 import {wordResultSchema, type WordResult} from './result';
 
@@ -22,10 +22,6 @@ function resultsFitRange(session: Passage & {results: WordResult[]}): boolean {
   );
 }
 
-export const placeSchema = z
-  .object({surah: z.int(), ayah: z.int()})
-  .refine(({surah, ayah}) => isAyah(surah, ayah));
-
 export const recitationSetupSchema = z.object(setup).refine(isPassage);
 
 export const recitationSessionSchema = z
@@ -41,7 +37,7 @@ export const recitationSessionSchema = z
     results: z.array(wordResultSchema),
     score: z.number().nullable(),
     /** The last passage outside the range that the student went to. */
-    elsewhere: placeSchema.nullable(),
+    elsewhere: ayahRefSchema.nullable(),
     /** The second pass has been merged in. */
     checked: z.boolean(),
     /** The app was killed while listening, and this is what had been saved. */

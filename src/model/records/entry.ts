@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {mistakenWords} from '../memorisation/mistakes';
 import {isPassage} from '../memorisation/range';
-import {placeSchema, type RecitationSession} from '../memorisation/session';
-import {segmentSchema} from '../prayer/rakah';
+import type {RecitationSession} from '../memorisation/session';
+import {ayahRefSchema, segmentSchema} from '../prayer/rakah';
 import {WORD_COUNT} from '../quran';
 import {mainPassage} from './passages';
 import type {PrayerSession} from './prayerSession';
@@ -33,7 +33,7 @@ export const entrySchema = z.discriminatedUnion('kind', [
     kind: z.literal('prayer'),
     passage: passageSchema.nullable(),
     /** Where the passage ends, when that is in a later surah. */
-    until: placeSchema.optional(),
+    until: ayahRefSchema.optional(),
     rakahs: z.int(),
   }),
   z.object({

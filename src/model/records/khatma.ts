@@ -1,7 +1,6 @@
 import {z} from 'zod';
-import {placeSchema} from '../memorisation/session';
 import {pastFatiha, type KhatmaMove} from '../prayer/khatmaMove';
-import {refOf, type AyahRef} from '../prayer/rakah';
+import {ayahRefSchema, refOf, type AyahRef} from '../prayer/rakah';
 import {ayahId, getAyah, isAyah, WORD_COUNT, type AyahId} from '../quran';
 
 export const KHATMA_KINDS = ['tarawih', 'qiyam'] as const;
@@ -24,11 +23,11 @@ export const khatmaSchema = z
 /** What one prayer did to the locked khatma. */
 export const khatmaUpdateSchema = z.object({
   kind: z.enum(KHATMA_KINDS),
-  from: placeSchema,
-  to: placeSchema,
+  from: ayahRefSchema,
+  to: ayahRefSchema,
   completed: z.boolean(),
   /** Where the night's passage began, when that wasn't `from`. */
-  jumpedTo: placeSchema.nullable(),
+  jumpedTo: ayahRefSchema.nullable(),
   undone: z.boolean(),
 });
 

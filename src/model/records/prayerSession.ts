@@ -1,17 +1,10 @@
 import {z} from 'zod';
 import {isPassage} from '../memorisation/range';
 import {rakahSchema, type Rakah} from '../prayer/rakah';
-import {isAyah} from '../quran';
 import {khatmaUpdateSchema} from './khatma';
 
-function namesRealAyahs({segments, passedOver, slips}: Rakah): boolean {
-  return (
-    [...segments, ...passedOver].every(isPassage) &&
-    slips.every(
-      ({at, wentTo}) =>
-        isAyah(at.surah, at.ayah) && isAyah(wentTo.surah, wentTo.ayah),
-    )
-  );
+function namesRealAyahs({segments, passedOver}: Rakah): boolean {
+  return [...segments, ...passedOver].every(isPassage);
 }
 
 export const prayerSessionSchema = z.object({

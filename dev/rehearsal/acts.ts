@@ -25,7 +25,11 @@ export function noise(
   length: number,
   level: number = ROOM_LEVEL,
 ): Float32Array {
-  return new Float32Array(length).map(() => (2 * Math.random() - 1) * level);
+  const samples = new Float32Array(length);
+  for (let i = 0; i < length; i++) {
+    samples[i] = (2 * Math.random() - 1) * level;
+  }
+  return samples;
 }
 
 /** Its sound is noise as loud as a voice, which moves the app's sound level. */

@@ -53,13 +53,14 @@ function Tabs({navigation}: StackScreenProps<'Tabs'>): ReactElement {
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Mushaf" component={MushafScreen} />
-      <Tab.Screen name="Prayer" component={PrayerScreen} />
-      <Tab.Screen name="Recite" component={ReciteScreen} />
-      <Tab.Screen name="Record" component={RecordScreen} />
+      <Tab.Screen name="Prayer" getComponent={() => PrayerScreen} />
+      <Tab.Screen name="Recite" getComponent={() => ReciteScreen} />
+      <Tab.Screen name="Record" getComponent={() => RecordScreen} />
     </Tab.Navigator>
   );
 }
 
+/** With `getComponent`, a phone loads a screen's code only when it is first opened. */
 function Screens(): ReactElement {
   const asked = useStore(useServices().consent.store, consent => consent.asked);
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -68,28 +69,37 @@ function Screens(): ReactElement {
       {asked ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Index" component={IndexScreen} />
+          <Stack.Screen name="Index" getComponent={() => IndexScreen} />
           <Stack.Screen
             name="Listening"
-            component={ListeningScreen}
+            getComponent={() => ListeningScreen}
             options={HANDS_OFF}
           />
-          <Stack.Screen name="PrayerSummary" component={PrayerSummaryScreen} />
+          <Stack.Screen
+            name="PrayerSummary"
+            getComponent={() => PrayerSummaryScreen}
+          />
           <Stack.Screen
             name="Recitation"
-            component={RecitationScreen}
+            getComponent={() => RecitationScreen}
             options={HANDS_OFF}
           />
-          <Stack.Screen name="Certificate" component={CertificateScreen} />
-          <Stack.Screen name="MistakeReview" component={MistakeReviewScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Help" component={HelpScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen
+            name="Certificate"
+            getComponent={() => CertificateScreen}
+          />
+          <Stack.Screen
+            name="MistakeReview"
+            getComponent={() => MistakeReviewScreen}
+          />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
         </>
       ) : (
-        <Stack.Screen name="Consent" component={ConsentScreen} />
+        <Stack.Screen name="Consent" getComponent={() => ConsentScreen} />
       )}
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -135,6 +135,7 @@ test('the engine downloads on Wi-Fi with its progress in Settings, and resumes',
     page.getByRole('progressbar', {name: 'Engine download'}),
   ).toHaveText('52%');
   await expect.poll(() => pieces).toBe(3);
+  expect(await app.accessibilityFaults()).toEqual([]);
   await app.set({network: 'cellular'});
   await expect(page.getByText('Waiting for Wi-Fi')).toBeVisible();
   await app.set({network: 'wifi'});

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isMistake} from '../../model/memorisation/mistakes';
 import type {RecitationSession} from '../../model/memorisation/session';
 import {spacing} from '../../theme';
 import {Disclaimer, Row} from '../common';
@@ -15,7 +16,7 @@ export function Particulars({
   const {t} = useTranslation('recite');
   const navigation = useNavigation();
   const putRight = results.filter(
-    ({retried, status}) => retried && status === 'green',
+    result => result.status === 'green' && isMistake(result),
   );
   const notes = results.reduce(
     (sum, {tajweedNotes}) => sum + tajweedNotes.length,

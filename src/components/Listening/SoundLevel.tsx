@@ -30,7 +30,7 @@ export function SoundLevel(): ReactElement {
         ink={ink === 'good' ? 'muted' : ink}
         numberOfLines={2}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
         style={styles.words}>
         {t(`hearing.${hearing}`)}
       </AppText>

@@ -68,7 +68,7 @@ export function HoldToStop({small, onStop}: HoldToStopProps): ReactElement {
         <AppText
           variant="label"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           style={styles.label}>
           {t('live.stop')}
         </AppText>

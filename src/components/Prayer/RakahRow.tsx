@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat, type Formats} from '../../i18n';
-import {LONGEST_SKIP} from '../../model/prayer/course';
+import {isSkip} from '../../model/prayer/course';
 import type {Rakah, Slip} from '../../model/prayer/rakah';
 import {ayahId, type AyahId} from '../../model/quran';
 import {ayahAt} from '../../model/records/khatma';
@@ -14,10 +14,9 @@ function describeSlip(
   format: Formats,
 ): string {
   const [at, wentTo] = [ayahAt(slip.at), ayahAt(slip.wentTo)];
-  const what =
-    wentTo > at && wentTo - at <= LONGEST_SKIP
-      ? t('summary.skipped', {passage: format.cite(at, wentTo - 1)})
-      : t('summary.slid', {at: format.cite(at), wentTo: format.cite(wentTo)});
+  const what = isSkip(at, wentTo)
+    ? t('summary.skipped', {passage: format.cite(at, wentTo - 1)})
+    : t('summary.slid', {at: format.cite(at), wentTo: format.cite(wentTo)});
   return slip.returned ? t('summary.returned', {slip: what}) : what;
 }
 

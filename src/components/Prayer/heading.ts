@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Formats} from '../../i18n';
 import type {PrayerView} from '../../model/prayer/events';
-import {ayahOfWord, getAyah, type AyahId} from '../../model/quran';
+import {ayahOfWord, getAyah, pageOfWord, type AyahId} from '../../model/quran';
 import type {Ink} from '../../theme';
 
 /** What the upper bar is worded from. Unlike the view, it doesn't change with every word. */
@@ -24,11 +24,14 @@ interface Heading {
 /** The ayah that he is reciting, or else the one that he should be. */
 function ayahInView({
   status,
+  page,
   current,
   next,
   awaited,
 }: PrayerView): AyahId | null {
-  const word = status === 'following' ? (current ?? next) : (next ?? current);
+  const reciting =
+    status === 'following' && current !== null && pageOfWord(current) === page;
+  const word = reciting ? current : (next ?? current);
   return awaited ?? (word === null ? null : ayahOfWord(word));
 }
 

@@ -19,9 +19,12 @@ const UNSPELT = {
 /** A word with more letters and marks than this is set smaller, to fit half a narrow phone. */
 const LONG_WORD = 12;
 
-/** The interface's font joins lam and alif only when no mark stands between them. */
+/** The interface's font joins lam and alif only when no mark stands between them. A fatha there goes without saying. */
 function joinLamAlif(text: string): string {
-  return text.replace(/ل([\u064b-\u0652]+)ا/g, 'لا$1');
+  return text.replace(
+    /ل([\u064b-\u0652]+)ا/g,
+    (_, marks: string) => `لا${marks.replace('\u064e', '')}`,
+  );
 }
 
 /** The mushaf's word beside what was heard, which is never set in the mushaf's font. */

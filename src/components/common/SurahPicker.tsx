@@ -1,4 +1,11 @@
-import {useMemo, useRef, useState, type ReactElement} from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ScrollView,
@@ -27,12 +34,15 @@ interface PickerProps extends Choice {
 }
 
 /** Not a FlatList: in the browser, one that is opened from a `HeroScreen` wouldn't scroll. */
-function SurahList({value, onChange}: Choice): ReactElement {
+const SurahList = memo(function Surahs({
+  query,
+  value,
+  onChange,
+}: Choice & {query: string}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const list = useRef<ScrollView>(null);
-  const [query, setQuery] = useState('');
-  const surahs = useMemo(() => searchSurahs(query), [query]);
+  const surahs = searchSurahs(query);
   const searching = query.trim() !== '';
 
   function scrollToChosen({nativeEvent: {layout}}: LayoutChangeEvent): void {
@@ -43,48 +53,38 @@ function SurahList({value, onChange}: Choice): ReactElement {
   }
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('surahPicker.search')}
-          value={query}
-          onChange={setQuery}
-          onSubmit={() => searching && surahs[0] && onChange(surahs[0].number)}
-        />
-      </View>
-      <ScrollView
-        key={searching ? 'matches' : 'all'}
-        ref={list}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.rows}>
-        {surahs.map(({number, ayahCount}) => (
-          <View
-            key={number}
-            onLayout={
-              number === value && !searching ? scrollToChosen : undefined
-            }>
-            <Row
-              number={number}
-              title={format.surah(number)}
-              detail={t('ayahs', {count: ayahCount})}
-              trailing={
-                number === value && <Icon name="check-circle" ink="good" />
-              }
-              onPress={() => onChange(number)}
-            />
-          </View>
-        ))}
-        {surahs.length === 0 && (
-          <EmptyState
-            icon="magnify"
-            title={t('noMatch')}
-            message={t('surahPicker.noMatchHelp')}
+    <ScrollView
+      key={searching ? 'matches' : 'all'}
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.rows}>
+      {surahs.map(({number, ayahCount}) => (
+        <View
+          key={number}
+          onLayout={
+            number === value && !searching ? scrollToChosen : undefined
+          }>
+          <Row
+            number={number}
+            title={format.surah(number)}
+            detail={t('ayahs', {count: ayahCount})}
+            trailing={
+              number === value && <Icon name="check-circle" ink="good" />
+            }
+            onPress={() => onChange(number)}
           />
-        )}
-      </ScrollView>
-    </>
+        </View>
+      ))}
+      {surahs.length === 0 && (
+        <EmptyState
+          icon="magnify"
+          title={t('noMatch')}
+          message={t('surahPicker.noMatchHelp')}
+        />
+      )}
+    </ScrollView>
   );
-}
+});
 
 /** A searchable list of the surahs, over the screen. Choosing one closes it. */
 export function SurahPicker({
@@ -110,9 +110,23 @@ export function SurahPickerContent({
 }: PickerProps): ReactElement {
   const {t} = useTranslation();
 
-  function choose(surah: number): void {
-    onChange(surah);
-    onClose();
+  const [text, setText] = useState('');
+  // The panel and each letter show at once, and the rows follow when there is time.
+  const query = useDeferredValue<string | null>(text, null);
+
+  const choose = useCallback(
+    (surah: number) => {
+      onChange(surah);
+      onClose();
+    },
+    [onChange, onClose],
+  );
+
+  function chooseBest(): void {
+    const [best] = searchSurahs(text);
+    if (text.trim() && best) {
+      choose(best.number);
+    }
   }
 
   return (
@@ -123,7 +137,17 @@ export function SurahPickerContent({
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         }
       />
-      <SurahList value={value} onChange={choose} />
+      <View style={styles.search}>
+        <SearchField
+          label={t('surahPicker.search')}
+          value={text}
+          onChange={setText}
+          onSubmit={chooseBest}
+        />
+      </View>
+      {query !== null && (
+        <SurahList query={query} value={value} onChange={choose} />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useFormat, useLanguage} from '../../i18n';
-import {radii, spacing, themedStyles, type Tone} from '../../theme';
+import {radii, themedStyles, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {useHasLargeText} from './room';

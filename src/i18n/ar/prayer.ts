@@ -115,7 +115,7 @@ export default {
     silent: 'قراءة سرّية',
     skipped: 'أسقط {{passage}}',
     slid: 'انتقل عند {{at}} إلى {{wentTo}}',
-    returned: '{{slip}}، ثم استدرك',
+    returned: '{{slip}}، ثم\u00a0استدرك',
     passedOver: 'لم يقرأ {{passage}}',
     recovered: 'أُغلق التطبيق في أثناء هذه الصلاة، وقد حُفظت إلى آخر آية سُمعت.',
     empty: 'لم تُسمع تلاوة',

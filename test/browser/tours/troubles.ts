@@ -1,7 +1,20 @@
 import {Script} from '../../standins/script';
-import {aRecitation, storeSessions} from '../../standins/sessions';
+import {aPrayer, aRecitation, storeSessions} from '../../standins/sessions';
 import {chosen} from '../reciteScreens';
 import {stopListening, tap, type Tour} from './tour';
+
+const cutShort = () =>
+  aPrayer('p', ['112:1-4', '113:1-5 114:1-6', {silent: true}], {
+    recovered: true,
+    khatmaUpdate: {
+      kind: 'tarawih',
+      from: {surah: 78, ayah: 1},
+      jumpedTo: {surah: 112, ayah: 1},
+      to: {surah: 2, ayah: 1},
+      completed: true,
+      undone: false,
+    },
+  });
 
 export const troubles: Tour = {
   name: 'what can go wrong',
@@ -9,7 +22,7 @@ export const troubles: Tour = {
     microphone: 'denied',
     async seed(documents, storage) {
       await chosen('67:1-4')!(documents, storage);
-      await storeSessions(documents, [aRecitation('r', '112:1-4')]);
+      await storeSessions(documents, [cutShort(), aRecitation('r', '112:1-4')]);
       await documents.flush();
       await storage.setItem('recitation/r', 'damaged');
     },
@@ -40,6 +53,9 @@ export const troubles: Tour = {
     await app.press(t('done'));
 
     await app.tab('Record');
+    await tap(page, t('prayer:rakahs', {count: 3}));
+    await see('recovered after a missed night', t('prayer:khatma.completed'));
+    await app.press(t('done'));
     await tap(page, t('record:noMistakes'));
     await see('damaged session', t('record:unopenable'));
     await app.press(t('back'));

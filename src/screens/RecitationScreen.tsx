@@ -7,6 +7,7 @@ import {Controls} from '../components/Recite/Controls';
 import {RecitationBar} from '../components/Recite/RecitationBar';
 import {useServices} from '../contexts';
 import {useLiveSession} from '../hooks/useLiveSession';
+import {useUrgent} from '../hooks/useWatched';
 import type {RecitationSession} from '../model/memorisation/session';
 import {pageOfWord} from '../model/quran';
 import type {StackScreenProps} from '../navigation/routes';
@@ -71,7 +72,7 @@ function Reciting({
 }
 
 function HiddenPage({run}: {run: RecitationRun}): ReactElement {
-  const {focus, waiting, ended} = useStore(run.view);
+  const {focus, waiting, ended} = useUrgent(run.view, view => view);
   return (
     <ListeningPage
       page={pageOfWord(focus)}

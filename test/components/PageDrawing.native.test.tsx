@@ -71,7 +71,10 @@ test('red, amber and grey each have a line of their own, and are named aloud', (
   const dashes = screen
     .UNSAFE_getAllByType(Line)
     .map(line => String(line.props.strokeDasharray));
-  expect([dashes.length, new Set(dashes).size]).toEqual([3, 3]);
+  expect([dashes.length, new Set(dashes).size]).toEqual([2, 2]);
+  expect(
+    screen.getAllByTestId('solid-underline', {includeHiddenElements: true}),
+  ).toHaveLength(1);
   expect(saidOfFirstAyah()).toBe(
     'Ayah 1 · قل هو (mistake) الله (hinted) أحد (unclear)',
   );

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
+import {useUrgent} from '../../hooks/useWatched';
 import {radii, useTheme, type Ink} from '../../theme';
 
 /** Each bar's share of the height at full level. */
@@ -40,7 +40,7 @@ export function LevelBars({
 
 /** Stretches with the sound's level, which costs no layout. */
 function Swell({children}: {children: ReactNode}): ReactElement {
-  const level = useStore(
+  const level = useUrgent(
     useServices().listening.store,
     state => Math.round(state.level * STEPS) / STEPS,
   );

@@ -1,4 +1,4 @@
-import type {ComponentProps, ReactElement} from 'react';
+import {memo, type ComponentProps, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {spacing, themedStyles} from '../../theme';
 import {Column, useIsShort} from '../common';
@@ -14,12 +14,19 @@ export function ListeningPage(
   return (
     <View style={[styles.page, short && styles.scrolling]}>
       <FollowingPage {...page} />
-      <Column style={styles.over}>
-        <ListeningBanner style={styles.banner} />
-      </Column>
+      <BannerOver />
     </View>
   );
 }
+
+const BannerOver = memo(function Over(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column style={styles.over}>
+      <ListeningBanner style={styles.banner} />
+    </Column>
+  );
+});
 
 const useStyles = themedStyles(({colors, shadows}) => ({
   page: {flex: 1},

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
+import {useUnhurried} from '../../hooks/useWatched';
 import {spacing} from '../../theme';
 import {AppText} from '../common';
 import {LevelBars} from './LevelBars';
@@ -18,7 +18,7 @@ const INKS = {
 /** How well the phone hears, as bars and in plain words. */
 export function SoundLevel(): ReactElement {
   const {t} = useTranslation('prayer');
-  const hearing = useStore(useServices().listening.store, state =>
+  const hearing = useUnhurried(useServices().listening.store, state =>
     state.phase === 'listening' ? state.hearing : 'off',
   );
   const ink = INKS[hearing];

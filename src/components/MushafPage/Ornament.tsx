@@ -28,16 +28,16 @@ export function Ornament({design, x, y, em}: OrnamentProps): ReactElement {
       height={height}
       viewBox={`${-design.width / 2} ${-design.height / 2} ${design.width} ${design.height}`}
       style={[styles.ornament, {left: x - width / 2, top: y - height / 2}]}>
-      {design.layers.map(({path, fill, stroke, weight, opacity}, index) => (
+      {design.layers.map(({path, fill, stroke, weight, ...look}, index) => (
         <Path
           key={index}
+          {...look}
           d={path}
           fill={fill ? page[fill] : 'none'}
           stroke={stroke && page[stroke]}
           strokeWidth={weight}
           strokeLinecap="round"
           strokeLinejoin="round"
-          opacity={opacity}
         />
       ))}
     </Svg>

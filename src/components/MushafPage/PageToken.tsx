@@ -24,9 +24,8 @@ const INKS: Record<WordMark, keyof Theme['page']> = {
   hidden: 'ornament',
 };
 
-/** Colour never speaks alone. Each is a dash and a gap, in thicknesses of the line. */
-const UNDERLINES: Partial<Record<WordMark, number[]>> = {
-  red: [],
+/** Colour never speaks alone: red has a solid line, and these a dash and a gap, in thicknesses of the line. */
+const DASHES: Partial<Record<WordMark, number[]>> = {
   amber: [2.5, 2.5],
   grey: [0.01, 2],
 };
@@ -65,7 +64,7 @@ export const PageToken = memo(function TokenOfLine({
     return <View testID={testID} style={[styles.blank, blank]} />;
   }
 
-  const dashes = UNDERLINES[mark];
+  const dashes = DASHES[mark];
   const thickness = UNDERLINE_THICKNESS * em;
   return (
     <>
@@ -77,6 +76,21 @@ export const PageToken = memo(function TokenOfLine({
         color={color}
         testID={testID}
       />
+      {mark === 'red' && (
+        <View
+          testID="solid-underline"
+          style={[
+            styles.solid,
+            {
+              left: left + thickness / 2,
+              top: UNDERLINE_DROP * em - thickness / 2,
+              width: width - thickness,
+              height: PixelRatio.roundToNearestPixel(thickness),
+              backgroundColor: color,
+            },
+          ]}
+        />
+      )}
       {dashes && (
         <Svg
           width={width}
@@ -93,11 +107,7 @@ export const PageToken = memo(function TokenOfLine({
             stroke={color}
             strokeWidth={thickness}
             strokeLinecap="round"
-            strokeDasharray={
-              dashes.length > 0
-                ? dashes.map(length => length * thickness)
-                : undefined
-            }
+            strokeDasharray={dashes.map(length => length * thickness)}
           />
         </Svg>
       )}
@@ -107,5 +117,6 @@ export const PageToken = memo(function TokenOfLine({
 
 const styles = StyleSheet.create({
   blank: {position: 'absolute', borderRadius: 2, opacity: 0.4},
+  solid: {position: 'absolute', borderRadius: 2},
   underline: {position: 'absolute'},
 });

@@ -9,7 +9,6 @@ import {
   moved,
   rectangle,
   roundel,
-  scaled,
   stamped,
   star,
   type Point,
@@ -23,6 +22,7 @@ export interface Layer {
   stroke?: Paint;
   weight?: number;
   opacity?: number;
+  transform?: string;
 }
 
 export interface Design {
@@ -145,12 +145,12 @@ export function illumination(height: number): Design {
     return `M${at(0, 1)}C${at(0.08, 0.8)} ${at(0.36, 0.92)} ${at(0.42, 0.66)}C${at(0.6, 0.74)} ${at(0.76, 0.6)} ${at(0.77, 0.38)}C${at(0.92, 0.38)} ${at(1, 0.22)} ${at(1, 0)}L${730 - inset},0`;
   };
   const {stars, hearts} = starLattice(x - 34, y - 34);
-  const bands = SURAH_FRAME.layers
-    .map(layer => ({...layer, path: scaled(layer.path, (x - 34) / HALF_LINE)}))
-    .map(layer => ({
+  const bands = [-band, band].flatMap(down =>
+    SURAH_FRAME.layers.map(layer => ({
       ...layer,
-      path: moved(layer.path, 0, -band) + moved(layer.path, 0, band),
-    }));
+      transform: `translate(0 ${down}) scale(${(x - 34) / HALF_LINE})`,
+    })),
+  );
   return {
     width: 2 * x + 10,
     height,

@@ -74,7 +74,3 @@ export function flower(petals: number, radius: number): string {
     leaf(petal / petals, radius * 0.2, radius, 0.6 / petals),
   );
 }
-
-export function scaled(path: string, factor: number): string {
-  return mapped(path, (x, y) => [x * factor, y * factor]);
-}

@@ -1,4 +1,5 @@
-import {useCallback, useSyncExternalStore} from 'react';
+import {startTransition} from 'react';
+import {useWatched} from '../../hooks/useWatched';
 import type {Token} from '../../model/quran';
 import type {Marks, WordMark} from '../../stores/marks';
 
@@ -8,19 +9,19 @@ export function useMarks(
   tokens: readonly Token[],
   matters: (mark: WordMark, token: Token) => boolean,
 ): WordMark[] {
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const stops = tokens.map(({word}) => marks.subscribe(word, listener));
-      return () => stops.forEach(stop => stop());
-    },
-    [marks, tokens],
-  );
-  const markOf = (token: Token): WordMark => {
+  function markOf(token: Token): WordMark {
     const mark = marks.get(token.word);
     return matters(mark, token) ? mark : 'plain';
-  };
-  const joined = useSyncExternalStore(subscribe, () =>
-    tokens.map(markOf).join(),
-  );
+  }
+  function subscribe(check: () => void): () => void {
+    // Green can't wait. The other marks come by the ayah or the page, so they are drawn in slices.
+    const stops = tokens.map(token =>
+      marks.subscribe(token.word, () =>
+        markOf(token) === 'green' ? check() : startTransition(check),
+      ),
+    );
+    return () => stops.forEach(stop => stop());
+  }
+  const joined = useWatched(subscribe, () => tokens.map(markOf).join());
   return joined.split(',') as WordMark[];
 }

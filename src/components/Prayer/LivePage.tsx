@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useStore} from 'zustand';
+import {useUrgent} from '../../hooks/useWatched';
 import type {LivePrayer} from '../../services/prayer';
 import {ListeningPage} from '../Listening';
 import type {LowerBarRoom} from './lowerBarRoom';
@@ -14,7 +14,10 @@ interface LivePageProps {
 }
 
 export function LivePage({live, room}: LivePageProps): ReactElement {
-  const {page, current, next, awaited, shared, prompt} = useStore(live.view);
+  const {page, current, next, awaited, shared, prompt} = useUrgent(
+    live.view,
+    view => view,
+  );
   return page === null ? (
     <Waiting shared={shared} />
   ) : (

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useStore} from 'zustand';
-import {useShallow} from 'zustand/react/shallow';
 import {useHasUnsaved} from '../../hooks/useTroubles';
+import {useUnhurried} from '../../hooks/useWatched';
 import type {LivePrayer} from '../../services/prayer';
 import {radii, spacing, themedStyles, useTheme} from '../../theme';
 import {Button, Chip} from '../common';
@@ -33,14 +32,11 @@ export function LowerBar({
   const styles = useStyles();
   const {page} = useTheme();
   const unsaved = useHasUnsaved();
-  const prompting = useStore(live.view, view => view.prompt.length > 0);
-  const words = useStore(
-    live.view,
-    useShallow(view =>
-      view.prompt.length > 0 || view.page === null
-        ? view.prompt
-        : view.shared.slice(-MOST_SHARED_WORDS),
-    ),
+  const prompting = useUnhurried(live.view, view => view.prompt.length > 0);
+  const words = useUnhurried(live.view, view =>
+    view.prompt.length > 0 || view.page === null
+      ? view.prompt
+      : view.shared.slice(-MOST_SHARED_WORDS),
   );
 
   // Only a prompt is worth covering any of the page.

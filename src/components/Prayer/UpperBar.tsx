@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
-import {useShallow} from 'zustand/react/shallow';
+import {useUnhurried} from '../../hooks/useWatched';
 import {useFormat} from '../../i18n';
 import type {LivePrayer} from '../../services/prayer';
 import {ListeningBar} from '../Listening';
@@ -11,7 +10,7 @@ import {StatusChip} from './StatusChip';
 export function UpperBar({live}: {live: LivePrayer}): ReactElement {
   const {t} = useTranslation('prayer');
   const format = useFormat();
-  const facts = useStore(live.view, useShallow(factsOf));
+  const facts = useUnhurried(live.view, factsOf);
   return (
     <ListeningBar
       {...headingOf(facts, t, format)}

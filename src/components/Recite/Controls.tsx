@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {useIsDeaf} from '../../hooks/useTroubles';
+import {useUnhurried} from '../../hooks/useWatched';
 import type {RecitationRun} from '../../services/recitation';
 import {spacing} from '../../theme';
 import {Button, useHasLargeText, useIsShort} from '../common';
@@ -18,7 +18,7 @@ export function Controls({run, onEnd}: ControlsProps): ReactElement {
   const short = useIsShort();
   const roomForIcons = !useHasLargeText();
   const deaf = useIsDeaf();
-  const showing = useStore(run.view, view => view.waiting !== null);
+  const showing = useUnhurried(run.view, view => view.waiting !== null);
   return (
     <View style={[styles.bar, short && styles.shortBar]}>
       <View style={[styles.prompt, short && styles.promptBeside]}>

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../../contexts';
 import {useHasUnsaved} from '../../hooks/useTroubles';
+import {useUnhurried} from '../../hooks/useWatched';
 import {useFormat} from '../../i18n';
 import type {RecitationView} from '../../model/memorisation/LiveRecitation';
 import {ayahId} from '../../model/quran';
@@ -36,8 +37,8 @@ export function Prompt({run}: {run: RecitationRun}): ReactElement {
   const {t} = useTranslation('recite');
   const format = useFormat();
   const {listening} = useServices();
-  const asked = useStore(run.view, promptOf);
-  const elsewhere = useStore(run.view, view => view.elsewhere);
+  const asked = useUnhurried(run.view, promptOf);
+  const elsewhere = useUnhurried(run.view, view => view.elsewhere);
   const hears = useStore(listening.store, ({phase}) => phase === 'listening');
   const unsaved = useHasUnsaved();
   const prompt = asked ?? (unsaved ? 'unsaved' : null);

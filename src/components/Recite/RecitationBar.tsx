@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useStore} from 'zustand';
+import {useUnhurried} from '../../hooks/useWatched';
 import {useFormat} from '../../i18n';
 import {ayahOfWord, getAyah} from '../../model/quran';
 import type {RecitationRun} from '../../services/recitation';
@@ -13,7 +13,7 @@ export function RecitationBar({run}: {run: RecitationRun}): ReactElement {
   const {t} = useTranslation('recite');
   const format = useFormat();
   const {number, page} = getAyah(
-    useStore(run.view, view => ayahOfWord(view.focus)),
+    useUnhurried(run.view, view => ayahOfWord(view.focus)),
   );
   const {fromAyah, toAyah, strictness} = run.setup;
   return (

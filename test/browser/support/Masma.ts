@@ -143,6 +143,7 @@ export class Masma {
       ({live, checked}) => window.rehearsal.playScript('Script', live, checked),
       {live: script.frames, checked: secondPass?.frames},
     );
+    await this.untilDrawn();
   }
 
   /** As `say`, with audio files. Launch with `recogniser: 'real'`. */
@@ -161,6 +162,7 @@ export class Masma {
         bytes: new Uint8Array(readFileSync(path)),
       })),
     );
+    await this.untilDrawn();
   }
 
   microphoneIsOpen() {
@@ -203,6 +205,15 @@ export class Masma {
     return violations.flatMap(({id, nodes}) =>
       nodes.map(node => `${id}: ${node.html}`),
     );
+  }
+
+  /** What was heard is drawn in the tasks that follow. */
+  private untilDrawn() {
+    return this.page.evaluate(async () => {
+      await new Promise(resolve =>
+        requestIdleCallback(resolve, {timeout: 1000}),
+      );
+    });
   }
 
   private setSpeed(times: number) {

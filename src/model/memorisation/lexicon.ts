@@ -17,6 +17,7 @@ interface Branch {
   sound: Sound;
   depth: number;
   firstWord: WordId;
+  size: number;
   /** Both are known once it has been opened. `count` words end here. */
   children?: Branch[];
   count: number;
@@ -33,6 +34,8 @@ interface Reach {
 const SLACK = 2;
 const PLAINLY_BLANK = Math.log(0.97);
 const NONE = -1;
+/** A branch with more words than this is opened before listening begins. */
+const MOST_SORTED_LIVE = 100;
 
 let tree: Branch | undefined;
 /** For each word, the next in its branch. An array for each branch would take megabytes in a long session. */
@@ -51,9 +54,16 @@ function childrenOf(branch: Branch): Branch[] {
         branch.count++;
       } else {
         const sound = sounds[at];
-        bySound[sound] ??= {sound, depth: depth + 1, firstWord: NONE, count: 0};
-        nextWord[word] = bySound[sound].firstWord;
-        bySound[sound].firstWord = word;
+        const child = (bySound[sound] ??= {
+          sound,
+          depth: depth + 1,
+          firstWord: NONE,
+          size: 0,
+          count: 0,
+        });
+        nextWord[word] = child.firstWord;
+        child.firstWord = word;
+        child.size++;
       }
     }
     branch.children = Object.values(bySound);
@@ -61,11 +71,23 @@ function childrenOf(branch: Branch): Branch[] {
   return branch.children;
 }
 
+function openAhead(branch: Branch): void {
+  if (branch.size > MOST_SORTED_LIVE) {
+    childrenOf(branch).forEach(openAhead);
+  }
+}
+
 /** The first call reads the whole text, so make it before listening begins. */
 export function lexicon(): Branch {
   if (!tree) {
-    tree = {sound: BLANK, depth: 0, firstWord: WORD_COUNT - 1, count: 0};
-    childrenOf(tree).forEach(childrenOf);
+    tree = {
+      sound: BLANK,
+      depth: 0,
+      firstWord: WORD_COUNT - 1,
+      size: WORD_COUNT,
+      count: 0,
+    };
+    openAhead(tree);
   }
   return tree;
 }

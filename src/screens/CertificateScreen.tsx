@@ -4,7 +4,13 @@ import {Actions} from '../components/Certificate/Actions';
 import {NoScoreCard} from '../components/Certificate/NoScoreCard';
 import {Particulars} from '../components/Certificate/Particulars';
 import {ScoreCard} from '../components/Certificate/ScoreCard';
-import {Banner, HeroScreen, Row, Section} from '../components/common';
+import {
+  Banner,
+  HeroScreen,
+  Row,
+  ScrollScreen,
+  Section,
+} from '../components/common';
 import {MushafExcerpt} from '../components/MushafPage';
 import {UnsavedBanner} from '../components/Record/StorageBanner';
 import {Unopened} from '../components/Record/Unopened';
@@ -31,9 +37,9 @@ export function CertificateScreen(props: Props): ReactElement {
   return session ? (
     <Certificate {...props} session={session} />
   ) : (
-    <HeroScreen back title={t('certificate.title')}>
+    <ScrollScreen title={t('certificate.title')}>
       <Unopened session={session} />
-    </HeroScreen>
+    </ScrollScreen>
   );
 }
 

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {
   Banner,
   Button,
@@ -8,18 +7,18 @@ import {
   EmptyState,
   HeroScreen,
   LeadCard,
+  ScrollScreen,
   useIsShort,
 } from '../components/common';
 import {KhatmaUpdateCard} from '../components/Khatma/KhatmaUpdateCard';
 import {PrayerFigures} from '../components/Prayer/PrayerFigures';
-import {RakahRow} from '../components/Prayer/RakahRow';
+import {RakahList} from '../components/Prayer/RakahList';
 import {UnsavedBanner} from '../components/Record/StorageBanner';
 import {Unopened} from '../components/Record/Unopened';
 import {useSession} from '../hooks/useSession';
 import {useFormat} from '../i18n';
 import {pageOfAyah, type AyahId} from '../model/quran';
 import type {StackScreenProps} from '../navigation/routes';
-import {spacing} from '../theme';
 
 export function PrayerSummaryScreen({
   navigation,
@@ -31,9 +30,9 @@ export function PrayerSummaryScreen({
   const session = useSession('prayer', route.params.id);
   if (!session) {
     return (
-      <HeroScreen back title={t('summary.title')}>
+      <ScrollScreen title={t('summary.title')}>
         <Unopened session={session} />
-      </HeroScreen>
+      </ScrollScreen>
     );
   }
 
@@ -84,13 +83,7 @@ export function PrayerSummaryScreen({
         />
       )}
       {heard ? (
-        <View role="list" style={styles.rakahs}>
-          {rakahs.map(rakah => (
-            <View role="listitem" key={rakah.index}>
-              <RakahRow rakah={rakah} onOpen={openPage} />
-            </View>
-          ))}
-        </View>
+        <RakahList rakahs={rakahs} onOpen={openPage} />
       ) : (
         <EmptyState
           icon="ear-hearing-off"
@@ -103,5 +96,3 @@ export function PrayerSummaryScreen({
     </HeroScreen>
   );
 }
-
-const styles = StyleSheet.create({rakahs: {gap: spacing.sm}});

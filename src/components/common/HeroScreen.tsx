@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList, KeyboardAvoidingView, View} from 'react-native';
+import {FlatList, KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {NIGHT_SKY, skyAt, spacing, themedStyles, useTheme} from '../../theme';
 import {Column} from './Column';
@@ -17,7 +17,10 @@ const ONE_AT_A_TIME = {
 interface HeroScreenProps<T> extends HeroProps {
   /** The moment whose sky is drawn. The present, unless given. */
   time?: Date | number | string;
-  /** Rows that follow the children and are drawn only as they come into view. */
+  /**
+   * Rows that follow the children and are drawn only as they come into view.
+   * In the browser, a FlatList that is opened from such a screen doesn't scroll.
+   */
   list?: {
     items: readonly T[];
     keyOf(item: T): string;
@@ -42,29 +45,35 @@ export function HeroScreen<T>({
   const {top} = useSafeAreaInsets();
   const bottom = useBottomInset();
   const sky = useTheme().dark ? NIGHT_SKY : skyAt(new Date(time));
+  const head = (
+    <>
+      <Hero {...hero} sky={sky} />
+      <Column style={styles.children}>{children}</Column>
+    </>
+  );
+  const scrolling = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {paddingBottom: (footer ? 0 : bottom) + spacing.lg},
+  } as const;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenStatusBar onDark />
       <View style={{height: top, backgroundColor: sky.top}} />
-      <FlatList
-        {...(list?.heavy && ONE_AT_A_TIME)}
-        data={list?.items}
-        keyExtractor={list?.keyOf}
-        renderItem={({item, index}) => (
-          <Column style={styles.item}>{list?.render(item, index)}</Column>
-        )}
-        ListHeaderComponent={
-          <>
-            <Hero {...hero} sky={sky} />
-            <Column style={styles.children}>{children}</Column>
-          </>
-        }
-        keyboardShouldPersistTaps="handled"
-        removeClippedSubviews={false}
-        contentContainerStyle={{
-          paddingBottom: (footer ? 0 : bottom) + spacing.lg,
-        }}
-      />
+      {list ? (
+        <FlatList
+          {...scrolling}
+          {...(list.heavy && ONE_AT_A_TIME)}
+          data={list.items}
+          keyExtractor={list.keyOf}
+          renderItem={({item, index}) => (
+            <Column style={styles.item}>{list.render(item, index)}</Column>
+          )}
+          ListHeaderComponent={head}
+          removeClippedSubviews={false}
+        />
+      ) : (
+        <ScrollView {...scrolling}>{head}</ScrollView>
+      )}
       {footer ? (
         <Footer style={{paddingBottom: bottom}}>{footer}</Footer>
       ) : null}

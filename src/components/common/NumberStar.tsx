@@ -4,7 +4,7 @@ import {useFormat, useLanguage} from '../../i18n';
 import {radii, useTheme} from '../../theme';
 import {AppText} from './AppText';
 
-const SIZE = 44;
+export const STAR_SIZE = 44;
 
 interface NumberStarProps {
   value: number;
@@ -16,7 +16,7 @@ interface NumberStarProps {
 export function NumberStar({value, solid}: NumberStarProps): ReactElement {
   const format = useFormat();
   const {colors} = useTheme();
-  const size = SIZE * Math.max(1, 0.75 * useWindowDimensions().fontScale);
+  const size = STAR_SIZE * Math.max(1, 0.75 * useWindowDimensions().fontScale);
   // Arabic digits are drawn much smaller than Latin ones of the same size.
   const variant = useLanguage() === 'ar' ? 'strong' : 'label';
   const fill = {backgroundColor: solid ? colors.primary : colors.card};

@@ -57,7 +57,7 @@ def main() -> None:
     pool = ThreadPoolExecutor(options.threads)
     device = "cuda" if torch.cuda.is_available() else "cpu"
 
-    pronunciation = app_pronunciation(*data.glob("words.json"))
+    pronunciation = app_pronunciation(*data.glob("pronunciations/*.json"))
     listener = Listener.load(_latest(checkpoints / "listener.pt")).to(device)
     checker = Checker.load(_latest(checkpoints / "checker.pt")).to(device)
     prepare(data, listener, pronunciation, pool)
@@ -69,6 +69,7 @@ def main() -> None:
         export_listener(listener, weights / "listener.onnx")
         evaluate(exported_listener(weights / "listener.onnx"), data)
         checker = Checker.agreeing_with(listener)
+        checker.save(checkpoints / "checker.pt")
     if options.checker_minutes > 0:
         fill_stock(data, pronunciation, options.stock, pool)
         schedule = Schedule(options.checker_minutes, options.rate, options.threads)

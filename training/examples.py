@@ -25,7 +25,10 @@ class Mix(NamedTuple):
 
 
 _MASTERS = Mix((0.5, 0.36, 0.01, 0.13), (0.22, 0.24, 0.54))
-_ORDINARY = Mix((0.04, 0.1, 0.78, 0.08), (0.55, 0.2, 0.25))
+_ORDINARY = Mix((0.4, 0.4, 0.13, 0.07), (0.55, 0.25, 0.2))
+# A voice with fewer pairs of sounds than this says so little that it would be learnt by heart.
+_FEW_PAIRS = 200
+_FEW_WORDS = _ORDINARY._replace(kinds=(0.08, 0.12, 0.72, 0.08))
 
 
 class Example(NamedTuple):
@@ -46,7 +49,8 @@ class Example(NamedTuple):
 
 class Speaker:
     def __init__(self, voice: Voice, mix: Mix) -> None:
-        self.voice, self.mix, self.splicer = voice, mix, speech.Splicer(voice)
+        self.voice, self.splicer = voice, speech.Splicer(voice)
+        self.mix = mix if self.splicer.variety >= _FEW_PAIRS else _FEW_WORDS
         lengths = np.concatenate([np.diff(clip.edges)[clip.sounds != BLANK] for clip in voice])
         self.pace = float(np.median(lengths))
 
@@ -58,7 +62,7 @@ class Examples:
         groups = ("voices", _MASTERS, 1 - ordinary_share), ("ordinary", _ORDINARY, ordinary_share)
         for group, mix, share in groups:
             speakers = [Speaker(v, mix) for path in folders(data, group) for v in load_voices(path)]
-            sizes = np.array([speaker.splicer.variety for speaker in speakers]) ** 2
+            sizes = np.array([speaker.splicer.variety for speaker in speakers]) ** 1.5
             self._speakers += speakers
             shares += list(sizes * share / sizes.sum())
         self._shares = np.array(shares) / sum(shares)

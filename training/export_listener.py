@@ -11,7 +11,7 @@ from scipy.linalg import block_diag
 
 from . import features as f
 from .graph import END, Graph, Shapes
-from .listener import KERNEL, WIDTH, Block, Listener
+from .listener import KERNEL, SPREAD, WIDTH, Block, Listener
 from .text import SOUND_COUNT
 
 _ECHO_SPAN = max(f.ECHO_HOPS)
@@ -21,8 +21,8 @@ _FEATURE_ROWS = sum(_FEATURE_STATE) // WIDTH + 1
 _SPARE = _FEATURE_ROWS * WIDTH - sum(_FEATURE_STATE)
 
 
-def state_rows(model: Listener) -> list[int]:
-    return [_FEATURE_ROWS, 1] + [KERNEL - 1] * len(model.blocks)
+def state_rows(depth: int) -> list[int]:
+    return [_FEATURE_ROWS, SPREAD] + [KERNEL - 1] * depth
 
 
 def spectrum(g: Graph, padded: str, hops: str, taper: Any, size: int, bins: int) -> str:
@@ -99,24 +99,24 @@ def block_change(g: Graph, block: Block, joined: str, taps: str) -> str:
     return g.linear(g.op("Relu", g.linear(g.norm(mixed, block.norm), block.up)), block.down)
 
 
-def encode(g: Graph, model: Listener, samples: str, state: Any) -> tuple[str, str, list[str]]:
-    """As `Listener.encode`, and the parts of the next state."""
-    feature_state, last, *caches = g.split(state, state_rows(model))
+def encode(
+    g: Graph, model: Listener, depth: int, samples: str, state: Any
+) -> tuple[str, list[str]]:
+    """What the first `depth` blocks make of the samples, and the parts of the next state."""
+    feature_state, last, *caches = g.split(state, state_rows(depth))
     bands, joined, feature_state = _features(g, samples, feature_state)
     x = g.op("Relu", g.linear(_stacked(g, bands, joined, 4), model.first))
-    joined = g.op("Concat", last, x, axis=0)
-    kept = [feature_state, g.rows(x, -1)]
+    joined = g.op("Concat", g.op("Reshape", last, [1, -1]), x, axis=0)
+    kept = [feature_state, g.op("Reshape", g.rows(x, -1), [SPREAD, WIDTH])]
     x = g.linear(_stacked(g, x, joined, 3), model.second)
     taps = g.op("Add", g.count(x), np.arange(KERNEL))
-    layers = [x]
-    for block, cache in zip(model.blocks, caches, strict=True):
+    for block, cache in zip(model.blocks[:depth], caches, strict=True):
         assert isinstance(block, Block)
         joined = g.op("Concat", cache, x, axis=0)
         kept.append(g.rows(joined, 1 - KERNEL))
         delayed = g.rows(joined, KERNEL - 1 - block.ahead, -block.ahead) if block.ahead else x
         x = g.op("Add", delayed, block_change(g, block, joined, taps))
-        layers.append(x)
-    return g.norm(x, model.norm), layers[model.middle], kept
+    return x, kept
 
 
 def frames(g: Graph, logits: str) -> Shapes:
@@ -128,8 +128,8 @@ def frames(g: Graph, logits: str) -> Shapes:
 
 def export_listener(model: Listener, path: Path, quantise: bool = True) -> None:
     g = Graph()
-    x, _, kept = encode(g, model, "samples", "state")
-    outputs = frames(g, g.linear(x, model.out, exact=True))
+    x, kept = encode(g, model, len(model.blocks), "samples", "state")
+    outputs = frames(g, g.linear(g.norm(x, model.norm), model.out, exact=True))
     g.op("Concat", *kept, axis=0, name="next")
-    state: list[int | str] = [sum(state_rows(model)), WIDTH]
+    state: list[int | str] = [sum(state_rows(len(model.blocks))), WIDTH]
     g.save(path, {"samples": ["samples"], "state": state}, outputs | {"next": state}, quantise)

@@ -12,6 +12,8 @@ from .text import SOUND_COUNT
 
 KERNEL = 11
 WIDTH = 192
+# The first layer is this many times as wide, since what it drops is lost for good.
+SPREAD = 2
 AHEAD = 8
 
 
@@ -44,31 +46,30 @@ def _stacked(x: Tensor, count: int) -> Tensor:
 
 
 class Listener(Saveable):
-    def __init__(self, depth: int = 10, ahead: int = AHEAD) -> None:
+    def __init__(self, depth: int = 13, ahead: int = AHEAD) -> None:
         super().__init__(depth=depth, ahead=ahead)
-        self.ahead, self.middle = ahead, 2 * depth // 3
-        self.first = nn.Linear(4 * FEATURES, WIDTH)
-        self.second = nn.Linear(3 * WIDTH, WIDTH)
+        self.ahead, self.middle = ahead, max(ahead, 2 * depth // 3)
+        self.first = nn.Linear(4 * FEATURES, SPREAD * WIDTH)
+        self.second = nn.Linear(3 * SPREAD * WIDTH, WIDTH)
         self.blocks = nn.ModuleList(Block(WIDTH, int(i < ahead)) for i in range(depth))
         self.norm = nn.LayerNorm(WIDTH)
         self.out = nn.Linear(WIDTH, SOUND_COUNT + 1)
         self.sounding = nn.Sequential(nn.LayerNorm(WIDTH), nn.Linear(WIDTH, SOUND_COUNT))
 
-    def encode(self, bands: Tensor) -> tuple[Tensor, Tensor]:
-        """What the last block holds, and the one two thirds of the way up."""
-        x = self.second(_stacked(self.first(_stacked(bands, 4)).relu(), 3))
-        layers = [functional.pad(x, (0, 0, 0, self.ahead))]
-        for block in self.blocks:
-            layers.append(block(layers[-1]))
-        top, middle = layers[-1], layers[self.middle]
-        return self.norm(top[:, self.ahead :]), middle[:, min(self.ahead, self.middle) :][
-            :, : x.shape[1]
-        ]
+    def lower(self, bands: Tensor) -> Tensor:
+        """What the blocks up to the middle make of it. They do all the looking ahead."""
+        x: Tensor = self.second(_stacked(self.first(_stacked(bands, 4)).relu(), 3))
+        x = functional.pad(x, (0, 0, 0, self.ahead))
+        for block in self.blocks[: self.middle]:
+            x = block(x)
+        return x
 
     def forward(self, bands: Tensor) -> tuple[Tensor, Tensor]:
         """Logits of each sound's mark, then of voice; and, for training, of what is sounding."""
-        top, middle = self.encode(bands)
-        return self.out(top), self.sounding(middle)
+        x = middle = self.lower(bands)
+        for block in self.blocks[self.middle :]:
+            x = block(x)
+        return self.out(self.norm(x[:, self.ahead :])), self.sounding(middle[:, self.ahead :])
 
     @torch.no_grad()
     def hear(self, samples: Floats) -> Floats:

@@ -27,6 +27,8 @@ class Manner(NamedTuple):
     hold: float = np.inf
     excess: float = 1
     throat: float = 1
+    # One voice's sheen is as bright as another's seen, whatever the size of the throat.
+    brightness: float = 1
     hertz: float | None = None
     melody: float = 1
     gain: float = 1
@@ -54,6 +56,8 @@ def any_manner(dice: Generator, pace: float, imam: bool) -> Manner:
     plain = style > (0.88 if imam else 0.7)
     sounds_held = dice.uniform(1.5, 2.6) if plain else dice.uniform(2.5, 4)
     manner = Manner(speed, sounds_held * pace / speed, dice.uniform(0, 0.15 if plain else 0.5))
+    if dice.random() < 0.2:
+        manner = manner._replace(brightness=float(np.exp(dice.uniform(-0.13, 0.2))))
     if dice.random() > (0.75 if plain else 0.2):
         return manner._replace(throat=dice.uniform(0.88, 1.15))
     throat, hertz = _MAN if imam else (_MAN, _MAN, _WOMAN, _WOMAN, _CHILD)[dice.integers(5)]
@@ -105,7 +109,8 @@ def _rebuild(
         said.append(Said(sound, at, at + length))
         at += length
     pitch = manner.hertz * clip.period / RATE if manner.hertz else manner.throat
-    settings = manner.throat, pitch, manner.melody, clip.period, manner.gain / clip.loudness
+    hiss = manner.throat * manner.brightness
+    settings = manner.throat, hiss, pitch, manner.melody, clip.period, manner.gain / clip.loudness
     revoice(out, clip.pcm, clip.pulses, np.array(spans), *map(float, settings))
     return said
 

@@ -11,14 +11,14 @@ CHECKPOINTS = PROJECT / "training/checkpoints"
 WEIGHTS = PROJECT / "speech/weights"
 
 
-def app_pronunciation() -> Pronunciation:
+def app_pronunciation(*others: Path) -> Pronunciation:
     """Labels come from the app's own rules, so that the two can't disagree."""
     subprocess.run(["npm", "run", "--silent", "assets"], cwd=PROJECT, check=True)
     with tempfile.TemporaryDirectory() as folder:
         tables = {
             "scripts/pronunciation/export.ts": Path(folder, "quran.json"),
-            "training/pronounceWords.ts": Path(folder, "words.json"),
+            "scripts/pronunciation/exportWords.ts": Path(folder, "words.json"),
         }
         for script, table in tables.items():
             subprocess.run(["npx", "tsx", script, table], cwd=PROJECT, check=True)
-        return Pronunciation(*tables.values())
+        return Pronunciation(*tables.values(), *others)

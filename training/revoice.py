@@ -74,6 +74,7 @@ def revoice(
     pulses: Ints,
     spans: Ints,
     throat: float,
+    hiss: float,
     pitch: float,
     melody: float,
     usual_period: float,
@@ -81,7 +82,8 @@ def revoice(
 ) -> None:
     """Adds each span (source start and end, output start and end) to `out`.
 
-    `throat` scales the formants and `pitch` the pitch; `melody` under 1 flattens the tune.
+    `throat` scales the formants, `hiss` the unvoiced sounds and `pitch` the pitch. A `melody`
+    under 1 flattens the tune.
     """
     at, centre = float(spans[0, 2]), 0.0
     for span in range(len(spans)):
@@ -95,11 +97,11 @@ def revoice(
             period = pulses[pulse + 1] - pulses[pulse]
             if period == UNVOICED:
                 # Noise is read straight on while it can be: repeating it would give it a pitch.
-                step, reach = 48.0, 48 * throat
+                step, reach, scale = 48.0, 48 * hiss, hiss
                 centre = centre + reach if abs(centre + reach - source) < 160 else source
             else:
                 lift = pitch * (period / usual_period) ** (1 - melody)
                 step = period / min(max(lift, 0.6 * throat), 2 * throat)
-                centre, reach = pulses[pulse], min(period, 1.3 * step * throat)
-            _add_grain(out, at, pcm, centre, reach, throat, gain)
+                centre, reach, scale = pulses[pulse], min(period, 1.3 * step * throat), throat
+            _add_grain(out, at, pcm, centre, reach, scale, gain)
             at += step

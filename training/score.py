@@ -18,7 +18,6 @@ from .project import WEIGHTS, app_pronunciation
 from .text import Pronunciation
 
 _HUM_DB = {"near": 30, "room": 20, "mosque": 15}
-_CONFIDENCES = (0.4, 0.9)
 
 Trial = tuple[Floats, list[int]]
 
@@ -54,20 +53,11 @@ class _Recordings:
 
 
 def _summary(hear: Hear, trials: list[Trial]) -> str:
-    errors, guesses = 0, []
-    for samples, said in trials:
-        heard = hear(samples)
-        sounds, frames = best_guess(heard)
-        edits = Levenshtein.editops(said, sounds.tolist())
-        wrong = {edit.dest_pos for edit in edits if edit.tag != "delete"}
-        errors += len(edits)
-        for at, (sound, frame) in enumerate(zip(sounds, frames, strict=True)):
-            guesses.append((np.exp(heard[frame : frame + 2, sound].max()), at not in wrong))
-    given, right = np.array(guesses).T
-    shares = (
-        f"{right[abs(given - level) < 0.05].mean():.0%} right at {level}" for level in _CONFIDENCES
+    errors = np.array(
+        [Levenshtein.distance(said, best_guess(hear(x))[0].tolist()) for x, said in trials]
     )
-    return f"{errors / sum(len(said) for _, said in trials):5.1%} wrong; {', '.join(shares)}"
+    counts = np.array([len(said) for _, said in trials])
+    return f"{errors.sum() / counts.sum():5.1%} wrong; median clip {np.median(errors / counts):.1%}"
 
 
 def main() -> None:

@@ -17,13 +17,14 @@ from .audio import Floats, Ints, Pcm
 from .features import FRAME, HOP, NARROW, NARROW_BANK, spectrum
 from .text import BLANK, SOUND_COUNT, Form, to_sounds
 
+# The listener's mark comes this many hops after the middle of a sound.
+_LAG = 5
 _LEEWAY = 25
 _SLACK = 6
 _STRAY_COST = 0.6
 _SHORTEST = 3
 _SHORTEST_SILENCE = 14
 _UNKNOWN = -1
-_HISSES = list(to_sounds("سشص"))
 # In 65 ms a long vowel is a short one.
 _CLASS = np.arange(SOUND_COUNT)
 _CLASS[list(to_sounds("AIU"))] = list(to_sounds("aiu"))
@@ -48,11 +49,6 @@ class Marked:
     def windows(self) -> Floats:
         padded = np.pad(self.bands, ((2, 2), (0, 0)), "edge")
         return np.hstack([padded[:-4], self.bands, padded[4:]])
-
-    def hiss(self, lag: int) -> float:
-        at = self.hops[np.isin(self.sounds[self.sounds != BLANK], _HISSES)] - lag
-        rows = self.bands[at.clip(0, len(self.bands) - 1)]
-        return float(rows[:, -8:].sum() - rows[:, 4:12].sum())
 
 
 @numba.njit(nogil=True, cache=True)
@@ -86,7 +82,6 @@ def _best_cut(scores: Floats, classes: Ints, earliest: Ints, likely: Ints, lates
 
 class Segmenter:
     def __init__(self, sample: list[Marked]) -> None:
-        self.lag = max(range(-10, 40), key=lambda lag: sum(clip.hiss(lag) for clip in sample))
         self.net = nn.Sequential(nn.Linear(3 * NARROW, 256), nn.ReLU(), nn.Linear(256, SOUND_COUNT))
         self._fit(sample, [self._first_labels(clip) for clip in sample])
         for _ in range(2):
@@ -112,7 +107,7 @@ class Segmenter:
     def _first_labels(self, clip: Marked) -> Ints:
         loudness = clip.bands.mean(1)
         labels = np.where(loudness < np.percentile(loudness, 70) - 0.9, BLANK, _UNKNOWN)
-        at = (clip.hops - self.lag).clip(0, len(labels) - 1)
+        at = (clip.hops - _LAG).clip(0, len(labels) - 1)
         labels[max(0, at[0] - _SLACK) : at[-1] + 2 * _SLACK] = _UNKNOWN
         labels[at] = _CLASS[clip.sounds[clip.sounds != BLANK]]
         return labels
@@ -133,7 +128,7 @@ class Segmenter:
     def _path(self, clip: Marked) -> Ints:
         scores = self.net(torch.from_numpy(clip.windows())).log_softmax(-1).numpy() - self.prior
         # A sound lies between the marks of its neighbours.
-        marks = np.r_[-1000, clip.hops - self.lag, len(scores)].clip(max=len(scores))
+        marks = np.r_[-1000, clip.hops - _LAG, len(scores)].clip(max=len(scores))
         passed = np.cumsum(clip.sounds != BLANK)
         before, after = marks[passed - (clip.sounds != BLANK)], marks[passed + 1]
         return _best_cut(

@@ -1,12 +1,13 @@
 """Trains the checker. Whisper is too slow to run at every step, so it hears a stock in advance."""
 
 from concurrent.futures import Executor
-from functools import cache
 from pathlib import Path
 
 import numpy as np
 import torch
 from numpy.random import Generator
+from torch import Tensor
+from torch.nn import functional
 from tqdm import tqdm
 
 from . import whisper
@@ -20,12 +21,14 @@ from .listener import Listener
 from .loss import total_loss
 from .text import Pronunciation
 
-_ORDINARY_SHARE = 0.15
+_ORDINARY_SHARE = 0.4
 # People test their memorisation at home.
 _ROOM_SHARES = (0.6, 0.3, 0.1)
 _EXAMPLES_A_LESSON = 3
 _DROPOUT = 0.1
-_WITHOUT_LISTENER = 0.5
+# The listener knows these voices. Unless it is hindered, it is trusted too far on strangers.
+_WITHOUT_LISTENER = 0.3
+_WORST_SMUDGE = 0.6
 
 
 def fill_stock(data: Path, pronunciation: Pronunciation, count: int, pool: Executor) -> None:
@@ -56,26 +59,27 @@ def fill_stock(data: Path, pronunciation: Pronunciation, count: int, pool: Execu
     list(tqdm(pool.map(add, missing), "Stocking", len(missing)))
 
 
+def smudged(bands: Tensor, dice: Generator) -> Tensor:
+    """With smooth blotches, each about a sound long and a formant wide."""
+    blotches = torch.randn(1, 1, len(bands) // 12, bands.shape[1] // 5)
+    smudge: Tensor = functional.interpolate(blotches, bands.shape, mode="bilinear")[0, 0]
+    return bands + smudge * _WORST_SMUDGE * dice.random() ** 2
+
+
 def train_checker(
     model: Checker, listener: Listener, data: Path, schedule: Schedule, checkpoint: Path
 ) -> Checker:
     paths = sorted((data / ".stock").glob("*.pt"))
     device = model.out.weight.device
 
-    @cache
-    def listened_to(path: Path) -> torch.Tensor:
-        return listened(listener, torch.load(path)[1][None].float().to(device))[0].half().cpu()
-
     def teach(dice: Generator) -> Lesson:
         chosen = [paths[at] for at in dice.integers(len(paths), size=_EXAMPLES_A_LESSON)]
-        whispered, _, rows = zip(*map(torch.load, chosen), strict=True)
+        whispers, bands, rows = zip(*map(torch.load, chosen), strict=True)
         said = [each.numpy() for each in rows]
-        inputs = [torch.stack(whispered).float(), torch.stack([*map(listened_to, chosen)]).float()]
-        for x in inputs:
-            x *= torch.from_numpy(dice.random((len(x), 1, x.shape[2])) > _DROPOUT) / (1 - _DROPOUT)
-        # The listener knows these voices, so it would be trusted too far on strangers.
-        inputs[1][torch.rand(len(chosen)) < _WITHOUT_LISTENER] = 0
-        outputs = model(*(x.to(device) for x in inputs))
+        whispered = functional.dropout1d(torch.stack(whispers).float().mT, _DROPOUT).mT
+        heard = listened(listener, torch.stack([smudged(x, dice) for x in bands]).to(device))
+        heard[torch.rand(len(chosen)) < _WITHOUT_LISTENER] = 0
+        outputs = model(whispered.to(device), heard)
         loss, ctc = total_loss(outputs, said)
         return Lesson(loss, ctc, sum(map(len, said)))
 

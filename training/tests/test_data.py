@@ -8,6 +8,7 @@ import soundfile
 from training.align import align
 from training.audio import RATE, decoded
 from training.errors import DataError
+from training.project import app_pronunciation
 from training.reserved import refuse_reserved
 from training.revoice import find_pulses, revoice
 from training.text import SOUND_COUNT, SOUNDS, Pronunciation, keys_of, speaker_of, to_sounds
@@ -46,6 +47,16 @@ def test_other_audio_does_not_match(pronunciation):
 def test_an_unknown_text_is_named(pronunciation):
     with pytest.raises(DataError, match="holiday"):
         align(hearing("هU"), keys_of("holiday.mp3"), pronunciation)
+
+
+def test_the_apps_pronunciation_takes_further_tables(tmp_path):
+    greeting = [[{"sounds": "مaرحaبA", "started": True, "paused": True}]]
+    path = tmp_path / "table.json"
+    path.write_text(json.dumps({"sounds": [*SOUNDS], "ayahs": {}, "phrases": {"hello": greeting}}))
+    pronunciation = app_pronunciation(path)
+    first_words = [pronunciation.words(key)[0][0].sounds for key in ("112:1", "hello")]
+    assert first_words == [to_sounds("قuل"), to_sounds("مaرحaبA")]
+    assert len(pronunciation.words("seven")) == 1
 
 
 def test_a_file_name_gives_the_text_and_the_speaker():
@@ -92,5 +103,5 @@ def test_pitch_and_length_change_apart():
     pcm = (9000 * np.exp(-(np.arange(RATE) % 120) / 20) - 1500).astype(np.int16)
     out = np.zeros(2 * RATE, np.float32)
     spans = np.array([[1000, 15_000, 0, len(out)]])
-    revoice(out, pcm, find_pulses(pcm), spans, 1.0, 1.5, 1.0, 120.0, 1.0)
+    revoice(out, pcm, find_pulses(pcm), spans, 1.0, 1.0, 1.5, 1.0, 120.0, 1.0)
     assert np.median(np.diff(find_pulses(out[RATE:].astype(np.int16)))) == 80

@@ -18,7 +18,11 @@ export function isFirm({certainty}: HeardSound): boolean {
   return certainty > 0.25;
 }
 
-/** The model's mean certainty, in which a peak counts as far as it is there. */
+/**
+ * The chance that a letter among these sounds was heard as it was said. That
+ * takes its consonant and its vowel, so it is the square of the model's mean
+ * certainty, in which a peak counts as far as it is there.
+ */
 export function clarityOf(sounds: readonly HeardSound[]): number {
   let weight = 0;
   let sum = 0;
@@ -26,7 +30,7 @@ export function clarityOf(sounds: readonly HeardSound[]): number {
     weight += certainty;
     sum += certainty * certainty;
   }
-  return weight === 0 ? 0 : sum / weight;
+  return weight === 0 ? 0 : (sum / weight) ** 2;
 }
 
 /** Groups sounds that have no pause between them. */

@@ -1,7 +1,7 @@
 import type {Attempt} from './Judge';
 
 /** What passes for a try at the awaited word, as against a cough or talk. */
-const TRY = {fewestSounds: 3, mostSounds: 20, confidence: 0.7};
+const TRY = {fewestSounds: 3, mostSounds: 20, confidence: 0.5};
 
 /** A word that is only begun may be taken up again, which is no mistake. */
 export function breaksOff({

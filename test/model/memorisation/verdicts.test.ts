@@ -120,6 +120,9 @@ describe('small slips', () => {
 });
 
 describe('the benefit of the doubt', () => {
+  /** A word's confidence is the square of its sounds'. */
+  const heardAt = (word: number) => ({confidence: Math.sqrt(word)});
+
   test("the model's best guess alone makes no red", () => {
     const [ya, ta] = toSounds('يت');
     const doubtful = frameOf(ya, 0.8, 1);
@@ -130,7 +133,7 @@ describe('the benefit of the doubt', () => {
   });
 
   test('under 0.4 is grey, right or wrong, and over it green', () => {
-    const faint = {confidence: 0.35};
+    const faint = heardAt(0.35);
     expect(new Student('112:1').slips('112:1', {3: 'للAهu'}, faint).page).toBe(
       'GG?G',
     );
@@ -138,8 +141,7 @@ describe('the benefit of the doubt', () => {
       new Student('112:1').slips('112:1', {3: 'ررaحIمu'}, faint).page,
     ).toBe('GG?G');
     expect(
-      new Student('112:1').slips('112:1', {3: 'للAهu'}, {confidence: 0.45})
-        .page,
+      new Student('112:1').slips('112:1', {3: 'للAهu'}, heardAt(0.45)).page,
     ).toBe('GGGG');
   });
 
@@ -147,7 +149,7 @@ describe('the benefit of the doubt', () => {
     const student = new Student('112:1').slips(
       '112:1',
       {3: 'ررaحIمu'},
-      {confidence: 0.9},
+      heardAt(0.9),
     );
     expect(student.page).toBe('GGRG');
   });

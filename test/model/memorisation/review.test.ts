@@ -65,8 +65,8 @@ describe('the second pass', () => {
 
   test('confirms a red on less evidence than it needs to make one', () => {
     const [ya, ta] = toSounds('يت');
-    const doubtful = frameOf(ya, 0.95, 1);
-    doubtful.sounds[ta] = Math.log(0.04);
+    const doubtful = frameOf(ya, 0.98, 1);
+    doubtful.sounds[ta] = Math.log(0.01);
     const heard = script().sounds('كaللAسaوفa');
     heard.frames.push(doubtful);
     heard.sounds('aعلaمUن').pause(1);

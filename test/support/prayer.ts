@@ -1,7 +1,12 @@
+import {wordsFrom} from '../../src/model/following/places';
 import type {PrayerView} from '../../src/model/prayer/events';
 import {PrayerFollower} from '../../src/model/prayer/PrayerFollower';
-import {ayahKey, getAyah, parseAyahKey} from '../../src/model/quran';
+import {WORD_COUNT, ayahKey, parseAyahKey} from '../../src/model/quran';
+import {colour} from '../../src/services/prayer/colour';
+import {createMarks} from '../../src/stores/marks';
 import {Script} from '../standins/script';
+
+const ALL_WORDS = wordsFrom(0, WORD_COUNT - 1);
 
 /** A follower, and the screen that its events would make. */
 export class Prayer {
@@ -9,7 +14,7 @@ export class Prayer {
   readonly greens: number[] = [];
   readonly everRed: string[] = [];
   readonly views: PrayerView[] = [];
-  readonly colours = new Map<number, 'green' | 'red'>();
+  private readonly marks = createMarks();
   saved;
 
   constructor(khatma?: string) {
@@ -41,46 +46,24 @@ export class Prayer {
     return withoutRepeats(this.views.flatMap(view => view.page ?? []));
   }
 
-  coloured(colour: string) {
-    return [...this.colours.keys()]
-      .filter(word => this.colours.get(word) === colour)
-      .sort((a, b) => a - b);
+  coloured(mark: string) {
+    return ALL_WORDS.filter(word => this.marks.get(word) === mark);
   }
 
   hear({frames}: Pick<Script, 'frames'>) {
     for (const event of this.follower.hear(frames)) {
+      colour(this.marks, event);
       if (event.type === 'view') {
         this.views.push(event.view);
       } else if (event.type === 'recorded') {
         this.saved = this.follower.outcome();
       } else if (event.type === 'green') {
         this.greens.push(event.word);
-        this.colours.set(event.word, 'green');
-      } else if (event.type === 'wiped') {
-        for (let word = event.from; word <= event.to; word++) {
-          if (this.colours.get(word) === 'green') {
-            this.colours.delete(word);
-          }
-        }
-      } else {
-        this.redden(event.ayah, event.type === 'red');
+      } else if (event.type === 'red') {
+        this.everRed.push(ayahKey(event.ayah));
       }
     }
     return this;
-  }
-
-  private redden(ayah: number, red: boolean) {
-    const {firstWord, wordCount} = getAyah(ayah);
-    for (let word = firstWord; word < firstWord + wordCount; word++) {
-      if (red) {
-        this.colours.set(word, 'red');
-      } else if (this.colours.get(word) === 'red') {
-        this.colours.delete(word);
-      }
-    }
-    if (red) {
-      this.everRed.push(ayahKey(ayah));
-    }
   }
 }
 

@@ -12,7 +12,7 @@ import {
 
 // Both follow from the network in training/listener.py.
 const LOOK_AHEAD_FRAMES = 8;
-const [STATE_ROWS, STATE_WIDTH] = [148, 192];
+const [STATE_ROWS, STATE_WIDTH] = [149, 192];
 
 /** Longer input runs in pieces, so that the runtime's memory stays small. */
 const LONGEST_RUN = 50 * FRAME_SAMPLES;

@@ -18,7 +18,7 @@ from .text import SOUND_COUNT
 WINDOW_FRAMES = 250
 _TWO_WAY_BLOCKS = 3
 # The listener's values are about this many times as large as Whisper's.
-_GAIN = 8.0
+GAIN = 32.0
 
 
 class Checker(Saveable):
@@ -47,7 +47,7 @@ class Checker(Saveable):
         return model
 
     def forward(self, whispered: Tensor, listened: Tensor) -> tuple[Tensor, Tensor]:
-        layers = [listened + _GAIN * self.from_whisper(whispered)]
+        layers = [listened + GAIN * self.from_whisper(whispered)]
         for block in self.blocks:
             assert isinstance(block, Block)
             late = block(functional.pad(layers[-1], (0, 0, 0, block.ahead)))
@@ -66,7 +66,7 @@ def export_checker(model: Checker, listener: Listener, path: Path, quantise: boo
     state = g.op("ConstantOfShape", [sum(export_listener.state_rows(listener.middle)), WIDTH])
     lower, _ = export_listener.encode(g, listener, listener.middle, padded, state)
     whispered = g.linear(whisper.encode(g, "samples"), model.from_whisper)
-    x = g.op("Add", g.rows(lower, listener.ahead), g.op("Mul", whispered, _GAIN))
+    x = g.op("Add", g.rows(lower, listener.ahead), g.op("Mul", whispered, GAIN))
     taps = g.op("Add", g.count(x), np.arange(KERNEL))
     for block in model.blocks:
         assert isinstance(block, Block)

@@ -1,8 +1,9 @@
 """What the listener is shown of each 10 ms.
 
-Every band is divided by its running mean, so that level and microphone drop out. Narrow bands
-show the harmonics of a chanted note, and wide ones the shape of the mouth under them. The wide
-ones come a second time with only their fresh energy, which an echo doesn't have.
+A band is divided by its running mean, so that level and microphone drop out. Narrow bands show
+the harmonics of a chanted note, and wide ones the shape of the mouth under them. The wide ones
+come a second time with only their fresh energy, which an echo doesn't have. A held vowel bends
+those means towards itself, so the plain bands share one mean and keep the spectrum's true shape.
 """
 
 import numba
@@ -11,8 +12,8 @@ import torch
 
 from .audio import RATE, Floats
 
-NARROW, WIDE = 64, 24
-FEATURES = NARROW + 4 * WIDE
+NARROW, WIDE, PLAIN = 64, 24, 32
+FEATURES = PLAIN + NARROW + 4 * WIDE
 HOP = 160
 FRAME = 4 * HOP
 WINDOW = np.hanning(400).astype(np.float32)
@@ -31,7 +32,14 @@ def _bank(count: int, lowest: float, bend: float) -> Floats:
     return np.asarray(np.maximum(0, slopes), np.float32)
 
 
+def _levelled(bank: Floats) -> Floats:
+    """With the treble lifted, so that speech is about as loud in every band."""
+    lift = (1 + (HERTZ / 700) ** 2) / (1 + (HERTZ / 5000) ** 2)
+    return np.asarray(bank / bank.sum(0) * lift[:, None], np.float32)
+
+
 NARROW_BANK, WIDE_BANK = _bank(NARROW, 60, 700), _bank(WIDE, 0, 1600)
+PLAIN_BANK = _levelled(_bank(PLAIN, 0, 1600))
 
 
 def spectrum(samples: Floats) -> Floats:
@@ -76,11 +84,13 @@ def _bands_and_means(power: Floats, quiet: Floats | None, bank: Floats) -> tuple
 
 def features_of(power: Floats, quiet: Floats | None = None) -> Floats:
     """`quiet` is the spectrum of the time before, if listening didn't start here."""
+    plain, plain_means = _bands_and_means(power, quiet, PLAIN_BANK)
     narrow, narrow_means = _bands_and_means(power, quiet, NARROW_BANK)
     wide, means = _bands_and_means(power, quiet, WIDE_BANK)
     wide, fresh = wide / means, _fresh(power) @ WIDE_BANK / means
     return np.hstack(
         [
+            np.log(plain / plain_means.mean(1, keepdims=True) + 1e-5) * 0.4 + 1,
             np.log(narrow / narrow_means + 1e-3) * 0.4 + 0.5,
             np.log(wide + 1e-3) * 0.4 + 0.5,
             np.log(fresh + 0.02 * wide + 1e-3) * 0.4 + 0.5,

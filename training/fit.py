@@ -65,7 +65,7 @@ def _muon_step(weight: Tensor, gradient: Tensor, momentum: Tensor, rate: float) 
     assert whitening is not None
     size = rate * 0.2 * (max(weight.shape) / scale) ** 0.5
     left, right = (step, whitening.T) if tall else (whitening, step)
-    weight.addmm_(left, right, beta=1 - 0.05 * rate, alpha=-size)
+    weight.addmm_(left, right, beta=1 - 0.1 * rate, alpha=-size)
 
 
 class _Optimiser:

@@ -47,17 +47,21 @@ class Graph:
         length = self.op("Gather", self.op("Shape", x), 0)
         return self.op("Unsqueeze", self.op("Range", 0, length, step), [1])
 
+    def half(self, weights: Tensor) -> str:
+        """Stored in 16 bits, as in the checkpoints. The runtime widens them once, on loading."""
+        return self.op("Cast", self._constant(weights, np.float16), to=TensorProto.FLOAT)
+
     def dense(self, x: str, weight: Tensor, bias: Tensor | None = None, exact: bool = False) -> str:
         product = self.op("MatMul", x, weight.T)
         if not exact:
             self._quantisable.append(product)
-        return product if bias is None else self.op("Add", product, bias)
+        return product if bias is None else self.op("Add", product, self.half(bias))
 
     def linear(self, x: str, layer: nn.Linear, exact: bool = False) -> str:
         return self.dense(x, layer.weight, layer.bias, exact)
 
     def norm(self, x: str, layer: nn.LayerNorm) -> str:
-        return self.op("LayerNormalization", x, layer.weight, layer.bias)
+        return self.op("LayerNormalization", x, self.half(layer.weight), self.half(layer.bias))
 
     def save(self, path: Path, inputs: Shapes, outputs: Shapes, quantise: bool) -> None:
         ins, outs = (
@@ -86,8 +90,8 @@ class Graph:
         names = [x if isinstance(x, str) else self._constant(x) for x in inputs]
         self._nodes.append(helper.make_node(kind, names, outputs, outputs[0], **attributes))
 
-    def _constant(self, value: Any) -> str:
+    def _constant(self, value: Any, real: type = np.float32) -> str:
         array = np.asarray(value.detach().cpu() if isinstance(value, Tensor) else value)
-        array = array.astype(np.float32 if array.dtype.kind == "f" else np.int64)
+        array = array.astype(real if array.dtype.kind == "f" else np.int64)
         self._constants.append(numpy_helper.from_array(array, f"constant{len(self._constants)}"))
         return self._constants[-1].name

@@ -32,6 +32,9 @@ class Manner(NamedTuple):
     hertz: float | None = None
     melody: float = 1
     gain: float = 1
+    # How unevenly the sounds are timed, and after what share of the words the speaker halts.
+    wobble: float = 0.06
+    halts: float = 0
     # How many times longer the madd of "Allah" is drawn out.
     drawl: float = 1
     # Speech that isn't rebuilt is only played faster or slower, which leaves no trace to lean on.
@@ -56,6 +59,8 @@ def any_manner(dice: Generator, pace: float, imam: bool) -> Manner:
     plain = style > (0.88 if imam else 0.7)
     sounds_held = dice.uniform(1.5, 2.6) if plain else dice.uniform(2.5, 4)
     manner = Manner(speed, sounds_held * pace / speed, dice.uniform(0, 0.15 if plain else 0.5))
+    if plain and not imam and dice.random() < 0.5:
+        manner = manner._replace(wobble=dice.uniform(0.1, 0.35), halts=dice.uniform(0, 0.4))
     if dice.random() < 0.2:
         manner = manner._replace(brightness=float(np.exp(dice.uniform(-0.13, 0.2))))
     if dice.random() > (0.75 if plain else 0.2):
@@ -92,9 +97,11 @@ def _rebuild(
     dice: Generator,
 ) -> list[Said]:
     said, spans = [], []
-    wobbles = dice.uniform(0.9, 1.1, len(sounds)).tolist()
+    wobbles = dice.lognormal(0, manner.wobble, len(sounds)).tolist()
     for i, (sound, start, end) in enumerate(zip(sounds, edges, edges[1:], strict=False)):
         if end == start:
+            if dice.random() < manner.halts:
+                at += int(RATE * dice.uniform(0.05, 0.4))
             continue
         whole = (end - start) * wobbles[i] / manner.speed
         length = _shortened(whole, sound, manner)

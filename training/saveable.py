@@ -6,6 +6,8 @@ from typing import Self
 import torch
 from torch import nn
 
+from .errors import DataError
+
 
 class Saveable(nn.Module):
     def __init__(self, **shape: int) -> None:
@@ -23,5 +25,11 @@ class Saveable(nn.Module):
         shape = torch.load(path)
         weights = shape.pop("weights")
         model = cls(**shape)
-        model.load_state_dict(weights)
+        try:
+            model.load_state_dict(weights)
+        except RuntimeError as error:
+            raise DataError(
+                f"{path} holds a network of another shape. "
+                "Give --out a new folder, to start from the project's own weights."
+            ) from error
         return model

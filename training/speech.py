@@ -7,10 +7,12 @@ from typing import NamedTuple
 import numpy as np
 from numpy.random import Generator
 
+from .audio import RATE
 from .corpus import Clip, Voice
 from .text import BLANK, Pronunciation, to_sounds
 
 _VOWELS = to_sounds("aiuAIU")
+_SHORTEST_BREATH = 0.2 * RATE
 PHRASE_SHARES = {
     "takbir": 0.5,
     "tasmi": 0.16,
@@ -34,8 +36,11 @@ def _any_clip(voice: Voice, dice: Generator) -> Clip:
 
 
 def passage(voice: Voice, dice: Generator) -> list[Piece]:
+    """From any of a recording's breaths to its end."""
     clip = _any_clip(voice, dice)
-    return [Piece(clip, 0, len(clip.sounds))]
+    breaths = np.flatnonzero((clip.sounds == BLANK) & (np.diff(clip.edges) > _SHORTEST_BREATH))
+    starts = [0, *breaths[(breaths > 0) & (breaths < len(clip.sounds) - 1)] + 1]
+    return [Piece(clip, dice.choice(starts), len(clip.sounds))]
 
 
 def shuffled_words(voice: Voice, dice: Generator) -> list[Piece]:

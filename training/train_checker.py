@@ -12,7 +12,7 @@ from tqdm import tqdm
 
 from . import whisper
 from .acoustics import ROOMS, Acoustics
-from .checker import WINDOW_FRAMES, Checker, listened
+from .checker import GAIN, WINDOW_FRAMES, Checker, listened
 from .examples import Examples
 from .features import features
 from .fit import Lesson, Schedule, fit
@@ -21,14 +21,15 @@ from .listener import Listener
 from .loss import total_loss
 from .text import Pronunciation
 
-_ORDINARY_SHARE = 0.4
+_ORDINARY_SHARE = 0.6
 # People test their memorisation at home.
-_ROOM_SHARES = (0.6, 0.3, 0.1)
+_ROOM_SHARES = (0.5, 0.3, 0.2)
 _EXAMPLES_A_LESSON = 3
-_DROPOUT = 0.1
+_DROPOUT = 0.15
 # The listener knows these voices. Unless it is hindered, it is trusted too far on strangers.
 _WITHOUT_LISTENER = 0.3
 _WORST_SMUDGE = 0.6
+_HEAD_START_EXAMPLES = 400
 
 
 def fill_stock(data: Path, pronunciation: Pronunciation, count: int, pool: Executor) -> None:
@@ -66,11 +67,27 @@ def smudged(bands: Tensor, dice: Generator) -> Tensor:
     return bands + smudge * _WORST_SMUDGE * dice.random() ** 2
 
 
+@torch.no_grad()
+def give_head_start(model: Checker, listener: Listener, paths: list[Path]) -> None:
+    """Lets Whisper add its least-squares guess at what the listener hears, in place of nothing."""
+    device = model.out.weight.device
+    whispers, bands, _ = zip(*(torch.load(path, device) for path in paths), strict=True)
+    whispered = torch.cat(whispers).float()
+    heard = torch.cat([listened(listener, x[None].float())[0] for x in bands])
+    centred = whispered - whispered.mean(0)
+    gram = centred.T @ centred
+    gram.diagonal().mul_(1.1)
+    weight = torch.linalg.solve(gram, centred.T @ heard).T / GAIN
+    model.from_whisper.load_state_dict({"weight": weight, "bias": -weight @ whispered.mean(0)})
+
+
 def train_checker(
     model: Checker, listener: Listener, data: Path, schedule: Schedule, checkpoint: Path
 ) -> Checker:
     paths = sorted((data / ".stock").glob("*.pt"))
     device = model.out.weight.device
+    if not model.from_whisper.weight.any():
+        give_head_start(model, listener, paths[:_HEAD_START_EXAMPLES])
 
     def teach(dice: Generator) -> Lesson:
         chosen = [paths[at] for at in dice.integers(len(paths), size=_EXAMPLES_A_LESSON)]

@@ -13,7 +13,7 @@ from .listener import Listener
 from .loss import total_loss
 from .text import Pronunciation
 
-_ORDINARY_SHARE = 0.22
+_ORDINARY_SHARE = 0.25
 
 
 def train_listener(

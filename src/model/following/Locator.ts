@@ -21,7 +21,7 @@ const TWINS = 20;
 /** How far the best place must lead the second: about one clear consonant. */
 const LEAD = 4;
 /** A place that fits poorly must win by more: a better one may not have been proposed yet. */
-const DOUBT = {perMisfit: 1.2, most: 10};
+const DOUBT = {perMisfit: 1.6, most: 15};
 /**
  * Sounds that may be looked back over, so that no step holds up the screen. Seeds
  * earn theirs frame by frame, since one block of audio may bring several sounds.

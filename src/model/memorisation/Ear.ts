@@ -47,7 +47,7 @@ export type Suspicion = (word: WordId) => string | null;
  * model's misfit with this voice; at the first word, before the model has
  * settled to the room; and before a pause, where a voice fades.
  */
-const NEEDED = {always: 8.5, perMisfit: 11, atFirst: 3, beforePause: 2.5};
+const NEEDED = {always: 7.5, perMisfit: 16, atFirst: 3, beforePause: 2.5};
 /** Sounds that make no word are believed only when heard this clearly. */
 const NON_WORD_CONFIDENCE = 0.92;
 /** What is assumed of a new voice, as if `words` had been heard, and the words that are remembered. */

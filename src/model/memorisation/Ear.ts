@@ -49,7 +49,7 @@ export type Suspicion = (word: WordId) => string | null;
  */
 const NEEDED = {always: 7.5, perMisfit: 16, atFirst: 3, beforePause: 2.5};
 /** Sounds that make no word are believed only when heard this clearly. */
-const NON_WORD_CONFIDENCE = 0.92;
+const NON_WORD_CONFIDENCE = 0.97;
 /** What is assumed of a new voice, as if `words` had been heard, and the words that are remembered. */
 const MISFIT = {assumed: 0.3, words: 3, memory: 30, most: 1.5};
 /** How many frames beyond its own peaks a word's sounds may lie. */

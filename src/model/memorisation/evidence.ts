@@ -21,10 +21,12 @@ const ALLOWANCE = {usual: 2, slight: 6};
  * What a frame's odds are worth where the model errs most: it misses sounds,
  * mixes up close ones, and has heard little of some rare letters.
  */
-const WEIGHT = {unheard: 0.5, alike: 0.7, rare: 0.5};
+const WEIGHT = {unheard: 0.7, alike: 0.7, rare: 0.5};
 const RARE = toSounds('ظغث');
 /** Sounds are close when one is heard for the other with more than these `ODDS`. */
 const ALIKE_ODDS = 0.15;
+/** Pairs that aren't close, but that an echo blurs while the model stays sure. */
+const BLURRED = ['لم', 'نه'].map(toSounds);
 /** What makes a word a likelier slip, before its sounds are weighed. */
 const SLIP = {
   perLogCount: 0.4,
@@ -126,7 +128,10 @@ function weightOf(guess: Sound, due: Sound): number {
   if (RARE.includes(due)) {
     return WEIGHT.rare;
   }
-  return ODDS[guess][due] > ALIKE_ODDS ? WEIGHT.alike : 1;
+  const isAlike =
+    ODDS[guess][due] > ALIKE_ODDS ||
+    BLURRED.some(pair => pair.includes(guess) && pair.includes(due));
+  return isAlike ? WEIGHT.alike : 1;
 }
 
 function oddsAgainst(

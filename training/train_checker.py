@@ -14,7 +14,7 @@ from . import whisper
 from .acoustics import ROOMS, Acoustics
 from .checker import GAIN, WINDOW_FRAMES, Checker, listened
 from .examples import Examples
-from .features import features
+from .features import FEATURES, features
 from .fit import Lesson, Schedule, fit
 from .graph import Graph, open_session
 from .listener import Listener
@@ -32,9 +32,14 @@ _WORST_SMUDGE = 0.6
 _HEAD_START_EXAMPLES = 400
 
 
+def _stock_in(data: Path) -> Path:
+    """A stock holds the listener's features, so it serves only a listener with as many."""
+    return data / ".stock" / str(FEATURES)
+
+
 def fill_stock(data: Path, pronunciation: Pronunciation, count: int, pool: Executor) -> None:
-    stock = data / ".stock"
-    stock.mkdir(exist_ok=True)
+    stock = _stock_in(data)
+    stock.mkdir(parents=True, exist_ok=True)
     g = Graph()
     output = whisper.encode(g, "samples")
     g.save(stock / "whisper.onnx", {"samples": ["samples"]}, {output: ["frames", "width"]}, True)
@@ -84,7 +89,7 @@ def give_head_start(model: Checker, listener: Listener, paths: list[Path]) -> No
 def train_checker(
     model: Checker, listener: Listener, data: Path, schedule: Schedule, checkpoint: Path
 ) -> Checker:
-    paths = sorted((data / ".stock").glob("*.pt"))
+    paths = sorted(_stock_in(data).glob("*.pt"))
     device = model.out.weight.device
     if not model.from_whisper.weight.any():
         give_head_start(model, listener, paths[:_HEAD_START_EXAMPLES])
